@@ -1,0 +1,3 @@
+import { describeApi } from "../internal/server/openapi";
+
+process.stdout.write(await describeApi());
