@@ -28,7 +28,7 @@ const missingInHermes = ["toSorted", "toReversed", "toSpliced", "Segmenter"].map
 export default defineConfig(
     globalIgnores(["**/dist/", "**/dist-*/", "**/.expo/", "**/generated/", "**/test-results/", "**/expo-env.d.ts"]),
     expo,
-    { files: ["**/*.{ts,tsx,mts}"], rules: Object.assign({}, ...typescript.strict.map(({ rules }) => rules)) },
+    { files: ["**/*.{ts,tsx}"], rules: Object.assign({}, ...typescript.strict.map(({ rules }) => rules)) },
     {
         rules: {
             // tsc and the bundlers check these, and much faster.

@@ -30,8 +30,10 @@ export interface Project extends ProjectSettings {
     lastChapterId: string | null;
     /** The writer's line on what happens next; empty when there is none. */
     nextNote: string;
-    /** When the writer last chose to catch up by writing more each day. */
-    catchUpChosenOn: Day | null;
+    /** When the writer last chose a way back. */
+    replannedOn: Day | null;
+    /** SHA-256 of the manifest as the app last wrote it. */
+    manifestHash: string;
 }
 
 export interface Chapter {
@@ -46,6 +48,8 @@ export interface Chapter {
     updatedAt: Instant;
     /** SHA-256 of the text as UTF-8, in hex. */
     textHash: string;
+    /** The file's size and time when it was last read or written; null while it is missing. */
+    fileStamp: string | null;
     caret: number;
 }
 

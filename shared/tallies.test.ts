@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { netWords, tallyChange, wordsCut } from "./tallies";
+import { netWords, tallyChange, totalsByDay, wordsByDay, wordsCut } from "./tallies";
 
 const [MONDAY, TUESDAY] = ["2027-11-01", "2027-11-02"];
 
@@ -66,4 +66,26 @@ test("imported words raise the total but are not the day's writing", () => {
             [MONDAY, 9000, "imported"],
         ])
     ).toEqual([{ date: MONDAY, wordsAtStartOfDay: 9000, wordsAtEndOfDay: 9300, wordsAdded: 300 }]);
+});
+
+test("restoring undoes today's cut, and the rest is not writing", () => {
+    const [tally] = after(
+        [
+            [MONDAY, 200],
+            [MONDAY, -3000],
+            [MONDAY, 3500, "restored"],
+        ],
+        5000
+    );
+    expect([netWords(tally), tally.wordsAdded, tally.wordsAtEndOfDay]).toEqual([200, 200, 5700]);
+});
+
+test("the charts carry a total over missed days, and show a negative day as 0", () => {
+    const tallies = after([
+        ["2027-10-30", 100],
+        [MONDAY, 900],
+        ["2027-11-03", -300],
+    ]);
+    expect(totalsByDay(tallies, MONDAY, "2027-11-04")).toEqual([1000, 1000, 700, 700]);
+    expect(wordsByDay(tallies, MONDAY, "2027-11-04")).toEqual([900, 0, 0, 0]);
 });
