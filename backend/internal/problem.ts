@@ -16,6 +16,7 @@ const STATUSES = {
     tooManyRequests: 429,
     serviceFailed: 500,
     unreachable: 502,
+    badCertificate: 502,
     storageForbids: 502,
     storageFailed: 502,
     busy: 503,

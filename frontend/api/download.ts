@@ -1,10 +1,10 @@
 import { BATCH_BYTES, folderProblem, READ_PIECES, utf8Length } from "@inkpace/shared/backupFiles";
 import { MANIFEST_NAME } from "@inkpace/shared/names";
+import { cloudText } from "@inkpace/shared/backupText";
 import type { TextFile } from "@inkpace/shared/model";
 import { BackupError, type CloudFolder } from "../services/backup/BackupService";
 import { inBatches, totalSize } from "./batches";
 import type { Call } from "./client";
-import { cloudText } from "./cloudText";
 import { failure, isFailure } from "./failures";
 import type { Sha256 } from "./options";
 
@@ -18,7 +18,7 @@ function piecesOf({ name, bytes }: { name: string; bytes: Uint8Array }) {
     return Array.from({ length: Math.ceil(bytes.length / BATCH_BYTES) }, (_, index) => {
         const offset = index * BATCH_BYTES;
         const target = bytes.subarray(offset, offset + BATCH_BYTES);
-        return { name, offset, size: target.length, target };
+        return { name, offset, size: target.length, isLast: offset + target.length === bytes.length, target };
     });
 }
 
@@ -29,7 +29,7 @@ async function readFiles(call: Call, folderName: string, listed: Listed[], repor
     let received = 0;
     for (const batch of inBatches(files.flatMap(piecesOf), READ_PIECES)) {
         report?.(received / totalSize(listed));
-        const pieces = batch.map(({ name, offset, size }) => ({ name, offset, size }));
+        const pieces = batch.map(({ name, offset, size, isLast }) => ({ name, offset, size, isLast }));
         let rest = await call("post", "/v1/restore/pieces", { folderName, pieces });
         if (rest.length !== totalSize(batch)) throw failure("serviceFailed");
         received += rest.length;
@@ -50,25 +50,27 @@ function decodeFile({ name, bytes }: { name: string; bytes: Uint8Array }): TextF
     );
 }
 
-export async function downloadFolder(
-    call: Call,
-    sha256: Sha256,
-    folderName: string,
-    report: (done: number) => void
-): Promise<TextFile[]> {
+/** Another device may be backing up to the folder while this one reads it. */
+async function untilUnchanged<Result>(read: () => Promise<Result>): Promise<Result> {
     for (let attempt = 1; ; attempt++) {
         try {
-            const { files: listed, version } = await call("post", "/v1/restore/contents", { folderName });
-            if (listed.length === 0) throw failure("notFound");
-            const files = (await readFiles(call, folderName, listed, report)).map(decodeFile);
-            const texts = [];
-            for (const { text } of files) texts.push({ hash: await sha256(text), size: utf8Length(text) });
-            await call("post", "/v1/restore/receipt", { folderName, version, texts });
-            return files;
+            return await read();
         } catch (error) {
             if (attempt === ATTEMPTS || !isFailure(error, "changed")) throw error;
         }
     }
+}
+
+export function downloadFolder(call: Call, sha256: Sha256, folderName: string, report: (done: number) => void) {
+    return untilUnchanged(async (): Promise<TextFile[]> => {
+        const { files: listed, version } = await call("post", "/v1/restore/contents", { folderName });
+        if (listed.length === 0) throw failure("notFound");
+        const files = (await readFiles(call, folderName, listed, report)).map(decodeFile);
+        const texts = [];
+        for (const { text } of files) texts.push({ hash: await sha256(text), size: utf8Length(text) });
+        await call("post", "/v1/restore/receipt", { folderName, version, texts });
+        return files;
+    });
 }
 
 async function describeFolder(call: Call, folderName: string): Promise<CloudFolder[]> {
@@ -88,7 +90,8 @@ export async function listFolders(call: Call): Promise<CloudFolder[]> {
     const folders: CloudFolder[] = [];
     for (let start = 0; start < folderNames.length; start += FOLDERS_AT_ONCE) {
         const group = folderNames.slice(start, start + FOLDERS_AT_ONCE);
-        folders.push(...(await Promise.all(group.map((name) => describeFolder(call, name)))).flat());
+        const described = await Promise.all(group.map((name) => untilUnchanged(() => describeFolder(call, name))));
+        folders.push(...described.flat());
     }
     return folders;
 }

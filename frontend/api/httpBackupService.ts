@@ -46,9 +46,11 @@ export function createHttpBackupService(options: HttpBackupOptions): BackupServi
             try {
                 return await work(callWith(token));
             } catch (error) {
-                // The writer may have connected again meanwhile.
-                const isCurrent = isFailure(error, "refused") && (await keyValue.getItem(TOKEN_KEY)) === token;
-                if (isCurrent) await keyValue.removeItem(TOKEN_KEY);
+                if (!isFailure(error, "refused")) throw error;
+                // A writer who has connected again meanwhile must not be disconnected by the old token's fate.
+                const current = await keyValue.getItem(TOKEN_KEY);
+                if (current && current !== token) throw failure("serviceFailed");
+                await keyValue.removeItem(TOKEN_KEY);
                 throw error;
             }
         });

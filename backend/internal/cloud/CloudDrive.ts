@@ -14,6 +14,7 @@ export interface DriveEntry {
 /** A writer's storage, in any protocol. Calls fail with a `Problem`, and none is ever repeated. */
 export interface CloudDrive {
     list(folder: Path): Promise<DriveEntry[]>;
+    describe(file: Path): Promise<DriveEntry>;
     /** Fewer bytes than `length` where the file ends sooner. */
     read(file: Path, offset: number, length: number): Promise<Buffer>;
     /** May leave part of a file when interrupted, so it is only for scratch names. */

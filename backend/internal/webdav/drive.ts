@@ -5,7 +5,7 @@ import type { AddressGuard } from "./addressGuard";
 import { parseListing, PROPERTIES_WANTED } from "./listing";
 import { createRequester } from "./request";
 
-const MAX_LISTING_BYTES = 16e6;
+const MAX_LISTING_BYTES = 8e6;
 
 /** The login's address must end with a slash. */
 export function openWebDavDrive(login: StorageLogin, guard: AddressGuard): CloudDrive & { probe(): Promise<unknown> } {
@@ -13,10 +13,10 @@ export function openWebDavDrive(login: StorageLogin, guard: AddressGuard): Cloud
     const fileUrl = (path: Path) => new URL(login.address + path.map(encodeURIComponent).join("/"));
     const folderUrl = (path: Path) => fileUrl([...path, ""]);
 
-    async function propfind(folder: Path, depth: "0" | "1") {
+    async function propfind(url: URL, depth: "0" | "1") {
         const xml = await request({
             method: "PROPFIND",
-            url: folderUrl(folder),
+            url,
             expect: [207],
             headers: { depth, "content-type": "application/xml; charset=utf-8" },
             body: PROPERTIES_WANTED,
@@ -37,7 +37,7 @@ export function openWebDavDrive(login: StorageLogin, guard: AddressGuard): Cloud
         } catch (error) {
             // Servers disagree on the statuses for "it exists" and "its parent doesn't", so look.
             if (!isProblem(error, "storageFailed", "storageForbids", "notFound")) throw error;
-            if (await propfind(folder, "0").catch(tolerate("notFound"))) return;
+            if (await propfind(folderUrl(folder), "0").catch(tolerate("notFound"))) return;
             if (folder.length === 1) throw new Problem("storageForbids", error.extras);
             await makeFolder(folder.slice(0, -1));
             await create();
@@ -45,8 +45,9 @@ export function openWebDavDrive(login: StorageLogin, guard: AddressGuard): Cloud
     }
 
     return {
-        probe: () => propfind([], "0"),
-        list: (folder) => propfind(folder, "1"),
+        probe: () => propfind(folderUrl([]), "0"),
+        list: async (folder) => (await propfind(folderUrl(folder), "1")).inside,
+        describe: async (file) => (await propfind(fileUrl(file), "0")).self,
         read: (file, offset, length) =>
             request({
                 method: "GET",

@@ -30,11 +30,11 @@ async function entriesOf(xml: string) {
     });
 }
 
-/** What a folder holds, from the answer to a PROPFIND on it. */
-export async function parseListing(xml: Buffer): Promise<DriveEntry[]> {
+/** Reads the answer to a PROPFIND: what was asked about, and what it holds. */
+export async function parseListing(xml: Buffer): Promise<{ self: DriveEntry; inside: DriveEntry[] }> {
     const entries = await entriesOf(xml.toString()).catch(() => []);
     // By depth, since a proxy may have changed the start of every path.
     const [self, ...inside] = entries.sort((a, b) => a.depth - b.depth).map(({ entry }) => entry);
-    if (!self?.isFolder) throw new Problem("storageFailed", { detail: "Storage did not list a folder" });
-    return inside;
+    if (!self) throw new Problem("storageFailed", { detail: "Storage sent a listing that cannot be read" });
+    return { self, inside };
 }

@@ -17,6 +17,9 @@ const MEANINGS: Record<number, ServerProblemCode> = {
     404: "notFound",
     412: "changed",
     416: "changed",
+    502: "unreachable",
+    503: "unreachable",
+    504: "unreachable",
     507: "storageFull",
 };
 
@@ -87,7 +90,8 @@ export function createRequester({ username, password }: StorageLogin, guard: Add
             if (stop.signal.aborted) throw new Problem("timeout", { detail: `Storage did not finish ${method}` });
             if (guard.blocked(error)) throw new Problem("badAddress");
             // The message holds the address and the chapter's title, so only the code is kept.
-            throw new Problem("unreachable", { detail: (error as NodeJS.ErrnoException).code });
+            const { code = "" } = error as NodeJS.ErrnoException;
+            throw new Problem(/CERT|UNABLE_TO_VERIFY/.test(code) ? "badCertificate" : "unreachable", { detail: code });
         } finally {
             clearTimeout(timer);
         }

@@ -1,12 +1,24 @@
 import { nameKey } from "@inkpace/shared/names";
-import type { CloudDrive } from "../../cloud/CloudDrive";
+import type { CloudDrive, DriveEntry } from "../../cloud/CloudDrive";
 import { APP_FOLDER, datedName, EARLIER_FOLDER, isNovelFile, isScratch, scratchName } from "../../cloud/layout";
-import { Problem, tolerate } from "../../problem";
+import { Problem, reword, tolerate } from "../../problem";
 import type { Lease } from "../../storage/leases";
 import type { Ledger } from "../../storage/ledgers";
 import { sha256 } from "../../storage/secrets";
 import type { CloudFile } from "./plan";
 import type { WantedFile } from "./types";
+
+const FEW_FILES = 8;
+
+/** Finds each file among the entries, whole, and learns its stamp. */
+function confirm(files: CloudFile[], entries: DriveEntry[]): void {
+    const present = new Map(entries.map((entry) => [nameKey(entry.name), entry]));
+    for (const file of files) {
+        const entry = present.get(nameKey(file.name));
+        if (entry?.size !== file.size) throw new Problem("storageFailed", { detail: "A write did not last" });
+        Object.assign(file, { name: entry.name, stamp: entry.stamp });
+    }
+}
 
 /** A novel's cloud folder for the length of one round. `files` and `scratch` follow each change made through it. */
 export async function openFolder(drive: CloudDrive, folderName: string, seen: Ledger["seen"], lease: Lease) {
@@ -39,6 +51,8 @@ export async function openFolder(drive: CloudDrive, folderName: string, seen: Le
         await drive.remove(at(name));
         scratch.delete(name);
     }
+
+    const touched = () => [...files].filter(({ stamp }) => stamp === undefined);
 
     return {
         files,
@@ -90,16 +104,19 @@ export async function openFolder(drive: CloudDrive, folderName: string, seen: Le
             throw new Problem("changed");
         },
 
-        /** Checks that what was written or moved is really there, and learns its stamp. */
-        async confirm() {
-            const touched = [...files].filter(({ stamp }) => stamp === undefined);
-            if (touched.length === 0) return;
-            const present = new Map((await drive.list(at())).map((entry) => [nameKey(entry.name), entry]));
-            for (const file of touched) {
-                const entry = present.get(nameKey(file.name));
-                if (entry?.size !== file.size) throw new Problem("storageFailed", { detail: "A write did not last" });
-                Object.assign(file, { name: entry.name, stamp: entry.stamp });
+        /** Takes the round's last step, and checks that what was written or moved is really there. */
+        async finish(lastStep = async () => {}) {
+            const few = touched();
+            if (few.length > FEW_FILES) {
+                await lastStep();
+                return confirm(touched(), await drive.list(at()));
             }
+            // The usual backup saves a trip this way. A listing could not run beside a move.
+            const stepping = lastStep();
+            const describing = Promise.all(few.map(({ name }) => drive.describe(at(name))));
+            await Promise.allSettled([stepping, describing]);
+            confirm(few, await describing.catch(reword({ notFound: "storageFailed" })));
+            await stepping;
         },
 
         seen: (): Ledger["seen"] =>

@@ -9,7 +9,7 @@ import { planBackup, stepCount, type CloudFile, type Plan, type Write } from "./
 import { partsOf, type Outcome, type Round } from "./types";
 import { createWriter } from "./writer";
 
-const isManifest = ({ wanted }: Write) => wanted.name === MANIFEST_NAME;
+const isManifest = ({ name }: { name: string }) => name === MANIFEST_NAME;
 const keysOf = (files: Iterable<{ name: string }>) => new Set([...files].map(({ name }) => nameKey(name)));
 
 /**
@@ -25,7 +25,12 @@ export async function workOnFolder(
     const writer = createWriter(folder, round.texts, drafts);
     const currentPlan = () => planBackup(folder.files, round.files, drafts);
     const knownSizes = new Set(drafts.map(({ size }) => size));
-    const unread = () => [...folder.files].filter(({ hash, size }) => !hash && knownSizes.has(size));
+    const replacesManifest = round.files.filter(isManifest).some(writer.canWrite);
+    const unread = () =>
+        [...folder.files].filter(
+            (file) => !file.hash && knownSizes.has(file.size) && !(replacesManifest && isManifest(file))
+        );
+    let landManifest: (() => Promise<void>) | undefined;
 
     async function identify(file: CloudFile) {
         file.hash = sha256(await folder.read(file));
@@ -49,41 +54,43 @@ export async function workOnFolder(
         );
     }
 
-    /** Leftovers go after the writes, since their text may have moved to another chapter. The manifest lands last. */
-    async function writeFiles({ writes, leftovers }: Plan): Promise<boolean> {
-        const incomplete = writes.filter((write) => !writer.canWrite(write));
-        const chaptersReady = incomplete.every(isManifest);
-        const ready = writes.filter((write) => writer.canWrite(write) && (chaptersReady || !isManifest(write)));
-        let landManifest = async () => {};
-        const writeFile = async (write: Write) => {
-            const land = await writer.prepare(write);
-            if (isManifest(write)) landManifest = land;
-            else await land();
-        };
-        const finished =
-            (await pace(ready, writeFile, ({ wanted, over }) => wanted.size + (over?.size ?? 0))) &&
+    async function writeFile(write: Write) {
+        const land = await writer.prepare(write);
+        if (isManifest(write.wanted)) landManifest = land;
+        else await land();
+    }
+    const writeAll = (writes: Write[]) =>
+        pace(writes, writeFile, ({ wanted, over }) => wanted.size + (over?.size ?? 0));
+
+    /** Leftovers go after the writes, since their text may have moved to another chapter. */
+    async function writeFiles(plan: Plan): Promise<boolean> {
+        const leftovers = plan.leftovers.filter((file) => folder.files.has(file));
+        const incomplete = plan.writes.filter(({ wanted }) => !writer.canWrite(wanted));
+        const ready = plan.writes.filter(({ wanted }) => writer.canWrite(wanted));
+        // The manifest is prepared beside the chapters only when nothing else is left to do.
+        const waits = ({ wanted }: Write) => isManifest(wanted) && incomplete.length + leftovers.length > 0;
+        return (
+            (await writeAll(ready.filter((write) => !waits(write)))) &&
             (await pace(writer.unsavedParts(incomplete), (part) => folder.savePart(...part))) &&
-            chaptersReady &&
-            (await pace(
-                leftovers.filter((file) => folder.files.has(file)),
-                folder.moveToEarlier
-            ));
-        if (finished) await landManifest();
-        return finished && incomplete.length === 0;
+            incomplete.length === 0 &&
+            (await pace(leftovers, folder.moveToEarlier)) &&
+            (await writeAll(ready.filter(waits)))
+        );
+    }
+
+    async function work(): Promise<boolean> {
+        if (!(await pace(unread(), identify, ({ size }) => size))) return false;
+        const plan = currentPlan();
+        return (await renameFiles(plan)) && (await writeFiles(plan));
     }
 
     // Scratch that cannot be deleted is no reason to fail a backup.
     const sweep = (name: string) => folder.removeScratch(name).catch(tolerate("storageForbids", "storageFailed"));
 
-    async function work(): Promise<boolean> {
-        if (!(await pace(unread(), identify, ({ size }) => size))) return false;
-        const plan = currentPlan();
-        return (await renameFiles(plan)) && (await writeFiles(plan)) && (await pace(folder.scratch, sweep));
-    }
-
     // If someone else changed the folder meanwhile, the next round looks again.
-    const finished = await work().catch(tolerate("changed", "notFound"));
-    await folder.confirm();
+    const chaptersMatch = await work().catch(tolerate("changed", "notFound"));
+    await folder.finish(chaptersMatch ? landManifest : undefined);
+    const finished = chaptersMatch && (await pace(folder.scratch, sweep));
     if (finished) return { stepsLeft: 0, missing: [] };
 
     const plan = currentPlan();

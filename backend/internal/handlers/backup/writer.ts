@@ -1,11 +1,11 @@
 import { BATCH_BYTES } from "@inkpace/shared/backupFiles";
 import { MANIFEST_NAME } from "@inkpace/shared/names";
-import { losesMuchText } from "@inkpace/shared/textLoss";
 import pLimit from "p-limit";
 import { Problem } from "../../problem";
 import type { Draft } from "../../storage/ledgers";
 import { sha256 } from "../../storage/secrets";
 import type { Folder } from "./folder";
+import { losesMuch } from "./loss";
 import type { CloudFile, Write } from "./plan";
 import { partsOf, type WantedFile } from "./types";
 
@@ -42,11 +42,11 @@ export function createWriter(folder: Folder, texts: readonly Buffer[], drafts: r
         if (oldBytes.length === 0) return false;
         const oldHash = sha256(oldBytes);
         if (!ownDrafts.some(({ hash }) => hash === oldHash)) return true;
-        return wanted.name !== MANIFEST_NAME && losesMuchText(oldBytes.toString(), newBytes.toString());
+        return wanted.name !== MANIFEST_NAME && losesMuch(oldBytes, newBytes);
     }
 
     return {
-        canWrite: ({ wanted }: Write) => !partsOf(wanted).some(lacks),
+        canWrite: (wanted: WantedFile) => !partsOf(wanted).some(lacks),
 
         /** The parts of these files that came with this round, and would be gone by the next. */
         unsavedParts(writes: readonly Write[]): [hash: string, bytes: Buffer][] {

@@ -15,7 +15,9 @@ export function createConnectionService({ cloud, connections, leases }: Dependen
 
     return {
         async connect(typed: StorageLogin): Promise<NewConnection> {
-            const login = await prepareStorage(typed).catch(reword({ refused: "wrongPassword" }));
+            const login = await prepareStorage(typed).catch(
+                reword({ refused: "wrongPassword", timeout: "unreachable" })
+            );
             return { token: await connections.add(login), accountLabel: accountLabelOf(login) };
         },
 

@@ -30,8 +30,8 @@ export function createRestoreService({ cloud, ledgers }: Dependencies) {
 
         async read({ login }: Connection, { folderName, pieces }: Pieces): Promise<Buffer> {
             const drive = cloud.open(login);
-            const reads = pieces.map(async ({ name, offset, size }) => {
-                const bytes = await drive.read([APP_FOLDER, folderName, name], offset, size);
+            const reads = pieces.map(async ({ name, offset, size, isLast }) => {
+                const bytes = await drive.read([APP_FOLDER, folderName, name], offset, isLast ? size + 1 : size);
                 if (bytes.length !== size) throw new Problem("changed");
                 return bytes;
             });

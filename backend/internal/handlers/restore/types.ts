@@ -20,9 +20,16 @@ export const contentsSchema = z.object({
     version: versionSchema,
 });
 
+const pieceSchema = z.object({
+    name: fileNameSchema,
+    offset: sizeSchema.max(MAX_FILE_BYTES),
+    size: sizeSchema.min(1),
+    isLast: z.boolean().describe("Whether the file must end with this piece."),
+});
+
 export const piecesSchema = folderSchema.extend({
     pieces: z
-        .array(z.object({ name: fileNameSchema, offset: sizeSchema.max(MAX_FILE_BYTES), size: sizeSchema.min(1) }))
+        .array(pieceSchema)
         .max(READ_PIECES)
         .refine(
             (pieces) => pieces.reduce((sum, { size }) => sum + size, 0) <= BATCH_BYTES,

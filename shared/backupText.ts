@@ -1,5 +1,5 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js";
-import { decodeText } from "@inkpace/shared/outsideText";
+import { decodeText } from "./outsideText";
 
 // The app's own files must come back exactly, so no encoding is guessed for valid UTF-8.
 const decodeUtf8 = (bytes: Uint8Array) => new TextDecoder("utf-8", { fatal: true }).decode(bytes);
