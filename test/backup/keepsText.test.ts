@@ -1,0 +1,4 @@
+import { keepsText } from "./keepsText";
+import { suiteStack } from "./support/scene";
+
+keepsText(suiteStack());

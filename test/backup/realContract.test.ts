@@ -1,0 +1,4 @@
+import { realContract } from "./realContract";
+import { suiteStack } from "./support/scene";
+
+realContract(suiteStack());

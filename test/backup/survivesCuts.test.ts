@@ -1,0 +1,4 @@
+import { survivesCuts } from "./survivesCuts";
+import { suiteStack } from "./support/scene";
+
+survivesCuts(suiteStack());

@@ -1,0 +1,4 @@
+import { startApache } from "./servers";
+import { storageSuites } from "./storageSuites";
+
+storageSuites(startApache);

@@ -1,0 +1,4 @@
+import { startRclone } from "./servers";
+import { storageSuites } from "./storageSuites";
+
+storageSuites(startRclone);
