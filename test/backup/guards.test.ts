@@ -7,6 +7,7 @@ import { failure } from "../../frontend/api/failures";
 import { callApi, roundOf } from "./support/api";
 import { connectedDevice, newDevice } from "./support/device";
 import { byName, chapters, filesOf } from "./support/novels";
+import { holdAt } from "./support/relay";
 import { newScene, relayTo, suiteStack } from "./support/scene";
 
 const stack = suiteStack();
@@ -146,6 +147,18 @@ describe("bad requests", () => {
         }
         expect(cloud()).toEqual({ "01 - A.txt": "Kept." });
     });
+});
+
+test("in a rush, large backups beyond 24 are asked to wait, and small ones go ahead", async () => {
+    const [rushing, calm] = [await newScene(stack), await newScene(stack)];
+    const hold = holdAt(rushing.toStorage, "PROPFIND");
+    const rounds = Array.from({ length: 25 }, (_, n) =>
+        sendRound(rushing.phone.token(), roundOf(`rush-${n}`, "1.txt", "a".repeat(70_000)))
+    );
+    expect(await Promise.race(rounds)).toMatchObject({ code: "busy", retryAfterSeconds: 1 });
+    await calm.phone.upload(calm.folder, filesOf([]));
+    hold.release();
+    expect((await Promise.all(rounds)).filter(({ stepsLeft }) => stepsLeft === 0)).toHaveLength(24);
 });
 
 describe("rate limits", () => {

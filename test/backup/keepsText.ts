@@ -173,6 +173,12 @@ export function keepsText(stack: CloudStack) {
         });
     });
 
+    test("a novel restored on the same phone carries on too", async () => {
+        await scene.phone.download(scene.folder);
+        await backUp([a, b, extended(c)].map((old) => ({ ...old, id: `new-${old.id}` })));
+        expect(scene.earlier()).toEqual([]);
+    });
+
     test("a chapter of several requests goes up and comes down whole", async () => {
         const long = { ...c, text: `${c.text} ${"🌊章é".repeat(150_000)}` };
         const files = await backUp([a, b, long]);

@@ -56,7 +56,8 @@ test.each(["waits", "has hung up"])(
     async (caller) => {
         const { phone, folder, toStorage, cloud } = await newScene(stack);
         const backend = await stack.addInstance();
-        const toServer = await relayTo(backend.url);
+        let lastAnswer;
+        const toServer = await relayTo(backend.url, async (_request, forward) => (lastAnswer = await forward()));
         const files = filesOf(chapters(2));
         const hold = holdAt(toStorage, "PUT");
         const backup = newDevice(toServer.url, phone)
@@ -80,6 +81,7 @@ test.each(["waits", "has hung up"])(
         hold.release();
 
         expect([await exitCode, await backup]).toEqual([0, caller === "waits"]);
+        expect(lastAnswer.headers.connection).toBe(caller === "waits" ? "close" : "keep-alive");
         expect(cloud()).toEqual(byName(files));
         expect(await stack.database.query("select from leases")).toEqual([]);
     }

@@ -14,12 +14,12 @@ const TITLES = ["Scene", "scene", "Café", "CAFÉ"];
 const sentencesIn = (files) => files.flatMap(({ name, text }) => (name.endsWith(".txt") && text.match(/<.*?>/g)) || []);
 
 /** The real client and rounds on storage in memory, which is quick enough for thousands of backups. */
-function connect(drive) {
+function connect(drive, isHeld = () => true) {
     const saved = new Map();
     const service = createBackupService({
         cloud: { open: () => drive },
         ledgers: { load: async (id) => saved.get(id), save: async (id, _folder, ledger) => saved.set(id, ledger) },
-        leases: { take: async () => ({ isHeld: () => true, release() {}, reserve() {} }) },
+        leases: { take: async () => ({ isHeld, release() {}, reserve() {} }) },
     });
     return (id, files, roundMs) => {
         const call = (_method, _path, round) => service.runRound({ id }, roundSchema.parse(round), roundMs);
@@ -79,3 +79,13 @@ test.each(Array.from({ length: 40 }, (_, seed) => seed))(
         expect(reachedCloud.size).toBeGreaterThan(20);
     }
 );
+
+test("a round that has lost its lease replaces nothing", async () => {
+    const { drive, textFiles } = memoryDrive(() => false);
+    let held = true;
+    const backUp = connect(drive, () => held);
+    await backUp(0, [{ name: "01 - Fog.txt", text: "Fog." }], 0);
+    held = false;
+    await expect(backUp(0, [{ name: "01 - Fog.txt", text: "Mist." }], 0)).rejects.toMatchObject({ code: "busy" });
+    expect(byName(textFiles(FOLDER))["01 - Fog.txt"]).toBe("Fog.");
+});

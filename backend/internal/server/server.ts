@@ -74,8 +74,10 @@ export async function buildServer(config: Config, database: Database): Promise<F
         transform: jsonSchemaTransform,
         transformObject: jsonSchemaTransformObject,
     });
-    app.addHook("onRequest", async (_request, reply) => {
+    app.addHook("onSend", async (_request, reply) => {
         reply.header("cache-control", "no-store");
+        // A connection kept alive after its last answer would hold up a shutdown.
+        if (!app.server.listening) reply.header("connection", "close");
     });
 
     app.register(healthRoutes, dependencies);

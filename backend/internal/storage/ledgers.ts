@@ -1,3 +1,4 @@
+import { MAX_FILES } from "@inkpace/shared/backupFiles";
 import { and, eq } from "drizzle-orm";
 import type { Database } from "./database";
 import { ledgers } from "./schema";
@@ -17,6 +18,12 @@ export interface Ledger {
     drafts: Draft[];
     /** The hash of each cloud file when it had this stamp, which spares reading it again. */
     seen: { name: string; stamp: string; hash: string }[];
+}
+
+/** Has room for an old and a new draft of every file, and drops the last beyond that. */
+export function distinctDrafts(files: readonly Draft[]): Draft[] {
+    const drafts = new Map(files.map(({ hash, size, chapterId }) => [hash + chapterId, { hash, size, chapterId }]));
+    return [...drafts.values()].slice(0, 2 * MAX_FILES);
 }
 
 export function createLedgerStore(database: Database, secrets: Secrets) {

@@ -1,18 +1,13 @@
-import { folderProblem, MAX_FILES } from "@inkpace/shared/backupFiles";
+import { folderProblem } from "@inkpace/shared/backupFiles";
 import { Problem } from "../../problem";
 import type { Dependencies } from "../../server/types";
 import type { Connection } from "../../storage/connections";
 import type { Lease } from "../../storage/leases";
-import type { Draft } from "../../storage/ledgers";
+import { distinctDrafts } from "../../storage/ledgers";
 import { openFolder } from "./folder";
 import { createPace, type Pace } from "./pace";
 import { workOnFolder } from "./round";
 import { partsOf, type Outcome, type Round } from "./types";
-
-function distinctDrafts(files: readonly Draft[]): Draft[] {
-    const drafts = new Map(files.map(({ hash, size, chapterId }) => [hash + chapterId, { hash, size, chapterId }]));
-    return [...drafts.values()].slice(0, 2 * MAX_FILES);
-}
 
 export function createBackupService({ cloud, ledgers, leases }: Dependencies) {
     /** Text that this device has never sent can be asked for without a trip to the storage. */

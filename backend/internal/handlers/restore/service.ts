@@ -4,8 +4,17 @@ import { APP_FOLDER, isNovelFile } from "../../cloud/layout";
 import { Problem, reword, tolerate } from "../../problem";
 import type { Dependencies } from "../../server/types";
 import type { Connection } from "../../storage/connections";
+import { distinctDrafts, type Draft, type Ledger } from "../../storage/ledgers";
 import { sha256 } from "../../storage/secrets";
 import type { Contents, Pieces, Receipt } from "./types";
+
+/** Restored chapters may get new ids, so their drafts have none. */
+function afterRestore(ledger: Ledger | undefined, texts: Draft[]): Ledger {
+    if (!ledger?.backedUp) return { backedUp: false, drafts: texts, seen: [] };
+    // A device that backs up here may still have its own copy, which does not descend from anyone else's text.
+    const own = new Set(ledger.drafts.map(({ hash }) => hash));
+    return { ...ledger, drafts: distinctDrafts([...ledger.drafts, ...texts.filter(({ hash }) => own.has(hash))]) };
+}
 
 export function createRestoreService({ cloud, ledgers }: Dependencies) {
     async function contents({ login }: Connection, folderName: string): Promise<Contents> {
@@ -41,9 +50,8 @@ export function createRestoreService({ cloud, ledgers }: Dependencies) {
         /** Lets a new device carry on from the restored texts as if it had written them. */
         async acceptReceipt(connection: Connection, { folderName, version, texts }: Receipt): Promise<void> {
             if ((await contents(connection, folderName)).version !== version) throw new Problem("changed");
-            // A device that backs up here has its own copy of the novel, which need not descend from these.
-            if ((await ledgers.load(connection.id, folderName))?.backedUp) return;
-            await ledgers.save(connection.id, folderName, { backedUp: false, drafts: texts, seen: [] });
+            const ledger = await ledgers.load(connection.id, folderName);
+            await ledgers.save(connection.id, folderName, afterRestore(ledger, texts));
         },
     };
 }
