@@ -53,6 +53,8 @@ export interface Chapter {
     caret: number;
 }
 
+export type ChapterKey = Pick<Chapter, "projectId" | "id">;
+
 /** A day's net words are the end minus the start. Imported words move both. */
 export interface DailyTally {
     date: Day;

@@ -4,7 +4,7 @@ import type { Format } from "./format";
 import type { Day, Goal, ProjectSettings } from "./model";
 import { cleanTitle, MAX_TITLE_LENGTH } from "./names";
 import { parseCount } from "./numbers";
-import { characterCount } from "./plainText";
+import { characterCount, oneLine } from "./plainText";
 
 export const MIN_TARGET = 1_000;
 export const MAX_TARGET = 1_000_000;
@@ -81,3 +81,9 @@ export function projectFormSchema(format: Format, today: Day, savedDeadline?: Da
 }
 
 export type ProjectFormValues = z.input<ReturnType<typeof projectFormSchema>>;
+export type CheckedProjectForm = z.output<ReturnType<typeof projectFormSchema>>;
+
+export const noteSchema = z
+    .string()
+    .transform(oneLine)
+    .refine((note) => characterCount(note) <= MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters.`);

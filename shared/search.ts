@@ -30,11 +30,18 @@ function matchAt(text: string, from: number, to: number): TextMatch {
 }
 
 /** Counts every match, in any case, and describes the first `most`. */
-export function findInText(text: string, query: string, most: number): { count: number; matches: TextMatch[] } {
-    const matches: TextMatch[] = [];
+export function findInChapters<Chapter extends { text: string }>(
+    chapters: readonly Chapter[],
+    query: string,
+    most: number
+) {
+    const pattern = new RegExp(searchPattern(query), "giu");
+    const matches: (TextMatch & { chapter: Chapter })[] = [];
     let count = 0;
-    for (const match of text.matchAll(new RegExp(searchPattern(query), "giu"))) {
-        if (count++ < most) matches.push(matchAt(text, match.index, match.index + match[0].length));
+    for (const chapter of chapters) {
+        for (const { index, 0: found } of chapter.text.matchAll(pattern)) {
+            if (count++ < most) matches.push({ ...matchAt(chapter.text, index, index + found.length), chapter });
+        }
     }
     return { count, matches };
 }
