@@ -1,4 +1,5 @@
 import type { TextFile } from "@inkpace/shared/model";
+import { Refusal } from "@inkpace/shared/Refusal";
 
 export interface CloudLogin {
     address: string;
@@ -41,8 +42,7 @@ export type BackupFailure =
     | "badAddress"
     | "failed";
 
-/** Its message is written for the writer. */
-export class BackupError extends Error {
+export class BackupError extends Refusal {
     constructor(
         readonly kind: BackupFailure,
         message: string

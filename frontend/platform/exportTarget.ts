@@ -1,0 +1,57 @@
+import { Refusal } from "@inkpace/shared/Refusal";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Directory, File } from "expo-file-system";
+import { Platform } from "react-native";
+import type { ExportFolder, ExportTarget } from "@/services/adapters";
+import { cacheFile } from "./cacheFile";
+
+const PICKED_FOLDER = "inkpace.exportFolder";
+/** The phone's own storage and its cards: all that a computer sees over USB, and where an address holds the file's name. */
+const PHONE_STORAGE = "content://com.android.externalstorage.documents/";
+
+async function pickedFolder(pickAgain: boolean): Promise<Directory | null> {
+    const remembered = pickAgain ? null : await AsyncStorage.getItem(PICKED_FOLDER);
+    if (remembered && new Directory(remembered).exists) return new Directory(remembered);
+
+    const picked = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+        if (error.code === "ERR_PICKER_CANCELLED") return null;
+        throw error;
+    });
+    if (!picked) return null;
+    if (!picked.uri.startsWith(PHONE_STORAGE)) {
+        throw new Refusal(
+            "A computer can’t reach that folder. Pick one in this phone’s own storage, such as Documents."
+        );
+    }
+    await AsyncStorage.setItem(PICKED_FOLDER, picked.uri);
+    return picked;
+}
+
+async function open(folderName: string, pickAgain: boolean): Promise<ExportFolder | null> {
+    const parent = await pickedFolder(pickAgain);
+    if (!parent) return null;
+    const folder =
+        parent
+            .list()
+            .filter((entry) => entry instanceof Directory)
+            .find(({ name }) => name === folderName) ?? parent.createDirectory(folderName);
+    const files = new Map(
+        folder
+            .list()
+            .filter((entry) => entry instanceof File)
+            .map((file) => [file.name, file])
+    );
+    return {
+        names: [...files.keys()],
+        readText: async (name) => files.get(name)?.text() ?? "",
+        remove: async (name) => files.get(name)?.delete(),
+        // Creating a file here would number it, and writing in place can leave the old ending, so it is copied in.
+        async write(file) {
+            const copy = cacheFile(file);
+            await copy.copy(folder, { overwrite: true }).finally(() => copy.delete());
+        },
+    };
+}
+
+export const createExportTarget = (): ExportTarget =>
+    Platform.OS === "ios" ? { kind: "documents" } : { kind: "phoneFolder", open };
