@@ -1,0 +1,56 @@
+import { EditorState, type Extension } from "@codemirror/state";
+import { EditorView, highlightActiveLine } from "@codemirror/view";
+import { PALETTES } from "@/constants/colors";
+import { EDITOR, SPACE } from "@/constants/layout";
+import { FONTS } from "@/constants/type";
+import type { EditorOptions } from "../messages";
+
+/** Keeps the caret's line in the middle as it is typed on or moved to by key. A tap moves nothing. */
+const typewriterScrolling = EditorState.transactionExtender.of((transaction) =>
+    transaction.docChanged || (transaction.scrollIntoView && !transaction.isUserEvent("select.pointer"))
+        ? { effects: EditorView.scrollIntoView(transaction.newSelection.main.head, { y: "center" }) }
+        : null
+);
+
+export function look({ fontSize, dark, typewriter, focusMode }: EditorOptions): Extension {
+    const colors = PALETTES[dark ? "dark" : "light"];
+    const line = fontSize * EDITOR.lineHeight;
+    const top = typewriter ? "40vh" : `${EDITOR.barHeight + SPACE.l}px`;
+    // The padding centres the column, so that a tap beside it still lands in the text.
+    const side = `max(${SPACE.gutter}px, calc(50% - ${EDITOR.columnEms / 2}em))`;
+    return [
+        EditorView.theme(
+            {
+                "&": {
+                    height: "100%",
+                    color: colors.ink,
+                    backgroundColor: colors.paper,
+                    colorScheme: dark ? "dark" : "light",
+                },
+                "&.cm-focused": { outline: "none" },
+                ".cm-scroller": {
+                    fontFamily: `${FONTS.manuscript}, Georgia, serif`,
+                    fontSize: `${fontSize}px`,
+                    lineHeight: String(EDITOR.lineHeight),
+                    overscrollBehavior: "contain",
+                    contain: "strict",
+                },
+                "& .cm-scroller .cm-content": {
+                    padding: `${top} ${side} 50vh`,
+                    caretColor: colors.accent,
+                    color: focusMode ? colors.dimInk : colors.ink,
+                },
+                ".cm-line": { padding: "0" },
+                ".cm-line.cm-activeLine": { color: colors.ink, backgroundColor: "transparent" },
+                ".cm-placeholder": { color: colors.dimInk },
+                ".cm-panels": { display: "none" },
+                ".cm-line .cm-searchMatch": { color: colors.ink, backgroundColor: colors.match, borderRadius: "2px" },
+                ".cm-line .cm-searchMatch-selected": { color: colors.onAction, backgroundColor: colors.action },
+            },
+            { dark }
+        ),
+        EditorView.scrollMargins.of(() => ({ top: EDITOR.barHeight + line / 2, bottom: line })),
+        typewriter ? typewriterScrolling : [],
+        focusMode ? highlightActiveLine() : [],
+    ];
+}
