@@ -1,0 +1,88 @@
+import type { Chapter, Novel } from "@inkpace/shared/model";
+import { useCallback, useReducer, useState } from "react";
+import type Animated from "react-native-reanimated";
+import type { AnimatedRef } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
+import { useApp, useFormat } from "@/hooks/useApp";
+import { useTask } from "@/hooks/useTask";
+import { toast } from "@/stores/toast";
+import { Button } from "../inputs/Button";
+import { Section } from "../ui/Section";
+import { Type } from "../ui/Type";
+import { Working } from "../ui/Working";
+import { ChapterRow } from "./ChapterRow";
+import { ChapterSheets } from "./ChapterSheets";
+
+const SHOWN_AT_FIRST = 40;
+
+export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: AnimatedRef<Animated.ScrollView> }) {
+    const { project, chapters } = novel;
+    const { library } = useApp();
+    const format = useFormat();
+    const [showsAll, setShowsAll] = useState(false);
+    const [chosen, setChosen] = useState<Chapter | null>(null);
+    // After a move that failed, the list is drawn afresh in the true order.
+    const [attempt, redraw] = useReducer((count: number) => count + 1, 0);
+    const task = useTask((message) => {
+        toast.fail(message);
+        redraw();
+    });
+
+    const move = (chapter: Chapter, position: number) =>
+        task.runEach("move that chapter", (onProgress) => library.moveChapter(chapter, position, onProgress));
+
+    const add = () =>
+        task.runEach("add a chapter", async () => {
+            const { title, position } = await library.addChapter(project.id);
+            if (position > SHOWN_AT_FIRST) toast.say(`“${title}” was added at the end.`);
+        });
+
+    const renderItem = useCallback(
+        ({ item }: { item: Chapter }) => <ChapterRow chapter={item} onMenu={setChosen} />,
+        []
+    );
+    const shown = chapters.slice(0, showsAll ? undefined : SHOWN_AT_FIRST);
+
+    return (
+        <Section title="Chapters" aside={<Button kind="link" icon="plus" label="Add chapter" onPress={add} />}>
+            {task.isBusy && <Working label="Renumbering chapters" progress={task.progress} />}
+            {chapters.length === 0 ? (
+                <Type tone="muted">Your first chapter begins when you do.</Type>
+            ) : (
+                <Sortable.Grid
+                    key={attempt}
+                    data={shown}
+                    renderItem={renderItem}
+                    columns={1}
+                    customHandle
+                    scrollableRef={scrollRef}
+                    dragActivationDelay={0}
+                    activeItemScale={1.02}
+                    enableActiveItemSnap={false}
+                    overDrag="vertical"
+                    itemEntering={null}
+                    itemExiting={null}
+                    onDragEnd={({ fromIndex, toIndex }) => {
+                        const chapter = shown[fromIndex];
+                        if (chapter && toIndex !== fromIndex) void move(chapter, toIndex + 1);
+                    }}
+                />
+            )}
+            {shown.length < chapters.length && (
+                <Button
+                    kind="link"
+                    label={`Show all ${format.count(chapters.length, "chapter")}`}
+                    onPress={() => setShowsAll(true)}
+                />
+            )}
+            {chosen && (
+                <ChapterSheets
+                    chapter={chosen}
+                    count={chapters.length}
+                    onMove={(position) => move(chosen, position)}
+                    onClose={() => setChosen(null)}
+                />
+            )}
+        </Section>
+    );
+}

@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { tint } from "@/constants/colors";
+import { COMMANDS, INSERTING_COMMANDS, type CommandName } from "@/editor/commands";
+import { useApp } from "@/hooks/useApp";
+import { usePalette } from "@/hooks/usePalette";
+import { flow } from "../ui/Flow";
+import { Icon } from "../ui/Icon";
+import { Tap } from "../ui/Tap";
+import { Type } from "../ui/Type";
+
+const PINNED: CommandName[] = ["undo", "redo", "hideKeyboard"];
+
+// A browser would move the focus to the key, and put the keyboard away.
+const leaveFocusAlone = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
+
+export function KeyRow({ onCommand }: { onCommand(name: CommandName): void }) {
+    const { playHaptic } = useApp();
+    const { keyRow, dimInk } = usePalette();
+
+    function key(name: CommandName) {
+        const { label, icon, inserts } = COMMANDS[name];
+        function press() {
+            onCommand(name);
+            playHaptic("key");
+        }
+        return (
+            <Tap key={name} aria-label={label} onPress={press} style={[flow.center, styles.grow]}>
+                {icon ? (
+                    <Icon small name={icon} tone="ink" />
+                ) : (
+                    <Type as="key" tone="ink" maxFontSizeMultiplier={1.3}>
+                        {inserts}
+                    </Type>
+                )}
+            </Tap>
+        );
+    }
+
+    return (
+        <View
+            {...leaveFocusAlone}
+            role="toolbar"
+            aria-label="Extra keys"
+            style={[flow.line, { backgroundColor: keyRow }]}>
+            <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.grow}>
+                {INSERTING_COMMANDS.map(key)}
+            </ScrollView>
+            <View style={[flow.line, styles.pinned, { borderColor: tint(dimInk) }]}>{PINNED.map(key)}</View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 }, pinned: { borderLeftWidth: 1 } });

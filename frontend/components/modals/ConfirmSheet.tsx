@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useTask } from "@/hooks/useTask";
+import type { OnProgress } from "@/storage/inParallel";
+import { Button } from "../inputs/Button";
+import { Message } from "../ui/Message";
+import { Type } from "../ui/Type";
+import { Working } from "../ui/Working";
+import { Sheet } from "./Sheet";
+
+interface Props {
+    title: string;
+    consequence: string;
+    verb: string;
+    onConfirm(onProgress: OnProgress): unknown;
+    onClose(): void;
+}
+
+export function ConfirmSheet({ title, consequence, verb, onConfirm, onClose }: Props) {
+    const [failure, setFailure] = useState<string>();
+    const task = useTask(setFailure);
+    const confirm = () =>
+        task.run(verb.toLowerCase(), async (onProgress) => {
+            await onConfirm(onProgress);
+            onClose();
+        });
+    return (
+        <Sheet title={title} closeLabel="Cancel" onClose={onClose}>
+            <Type>{consequence}</Type>
+            <Message tone="danger">{failure}</Message>
+            {task.isBusy && <Working label="Working" progress={task.progress} />}
+            <Button kind="danger" label={verb} onPress={confirm} />
+        </Sheet>
+    );
+}

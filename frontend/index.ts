@@ -1,0 +1,4 @@
+import { startApp } from "./boot/startApp";
+import { realAdapters } from "./platform/realAdapters";
+
+startApp(realAdapters());
