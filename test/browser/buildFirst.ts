@@ -1,0 +1,5 @@
+import { buildSite } from "../support/site";
+
+export default function buildFirst() {
+    if (!process.env.REUSE_BUILD) buildSite();
+}
