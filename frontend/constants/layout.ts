@@ -16,6 +16,7 @@ export const SIZE = {
     dot: 8,
     chart: 140,
     swipeAction: 96,
+    tile: 72,
     switchThumb: 24,
     sheetHandle: 36,
     /** The least that a field or figure sharing a row shrinks to before the row wraps. */

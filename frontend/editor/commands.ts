@@ -22,11 +22,11 @@ const TABLE = {
     undo: { label: "Undo", icon: "rotate-ccw", keys: "Mod-z" },
     redo: { label: "Redo", icon: "rotate-cw", keys: "Shift-Mod-z" },
     hideKeyboard: { label: "Hide keyboard", icon: "chevron-down" },
-    newChapter: { label: "New chapter", icon: "plus", keys: "Mod-n" },
-    nextChapter: { label: "Next chapter", icon: "arrow-right", keys: "Mod-]" },
     previousChapter: { label: "Previous chapter", icon: "arrow-left", keys: "Mod-[" },
+    nextChapter: { label: "Next chapter", icon: "arrow-right", keys: "Mod-]" },
+    newChapter: { label: "New chapter", icon: "plus", keys: "Mod-n" },
+    toggleBar: { label: "Show or hide bar", icon: "eye-off", keys: "Escape" },
     find: { label: "Find and replace", icon: "search", keys: "Mod-f" },
-    toggleBar: { label: "Show or hide the bar", icon: "eye-off", keys: "Escape" },
 } satisfies Record<string, Command>;
 
 export type CommandName = keyof typeof TABLE;

@@ -57,6 +57,7 @@ export function createEditorLink() {
 
     return {
         show,
+        shown: () => current?.draft,
         send: outgoing.emit,
         onEvent: incoming.subscribe,
         setOptions(next: EditorOptions) {

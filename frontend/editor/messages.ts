@@ -14,6 +14,7 @@ export type FindStep = "next" | "previous" | "replace" | "replaceAll";
 /** From the app to the writing surface. */
 export type ToSurface =
     | { type: "load"; loadId: number; text: string; anchor: number; caret: number }
+    | { type: "switching" }
     | { type: "options"; options: EditorOptions }
     | { type: "command"; name: CommandName }
     | { type: "focus" }

@@ -19,12 +19,16 @@ export function useDraft({ projectId, id }: Chapter, link: EditorLink) {
             async function open() {
                 draft = undefined;
                 try {
-                    const next = await desk.open({ projectId, id });
+                    // Coming back from another screen, the page keeps its text and its undo history.
+                    const shown = link.shown();
+                    const isShown = shown?.chapter.id === id && !shown.isSuperseded;
+                    const next = isShown ? shown : await desk.open({ projectId, id });
                     if (!isWanted) return;
                     const { jump } = stores.search.getState();
                     stores.search.setState({ jump: null });
                     draft = next;
-                    link.show(draft, jump?.chapterId === id ? jump : undefined);
+                    if (jump?.chapterId === id) link.show(draft, jump);
+                    else if (!isShown) link.show(draft);
                     setOpened({ draft });
                 } catch (error) {
                     if (isWanted)

@@ -1,9 +1,10 @@
-/** One SQLite connection, in the shape that expo-sqlite gives it. */
+/** One SQLite connection. */
 export interface Database {
-    execAsync(sql: string): Promise<void>;
-    getAllAsync<Row>(sql: string, parameters: string[]): Promise<Row[]>;
-    runAsync(sql: string, parameters: string[]): Promise<unknown>;
-    closeAsync(): Promise<void>;
+    /** Takes any number of statements. */
+    run(sql: string): Promise<void>;
+    query<Row>(sql: string, parameters?: string[]): Promise<Row[]>;
+
+    close(): Promise<void>;
 }
 
 export interface Databases {
@@ -13,13 +14,13 @@ export interface Databases {
 }
 
 export async function inTransaction(database: Database, work: () => Promise<void>): Promise<void> {
-    await database.execAsync("BEGIN IMMEDIATE");
+    await database.run("BEGIN IMMEDIATE");
     try {
         await work();
-        await database.execAsync("COMMIT");
+        await database.run("COMMIT");
     } catch (error) {
         // After some errors, a full disk among them, SQLite has rolled back already.
-        await database.execAsync("ROLLBACK").catch(() => undefined);
+        await database.run("ROLLBACK").catch(() => undefined);
         throw error;
     }
 }

@@ -92,7 +92,7 @@ const upsert = (table: string, names: string[]) => `
 export type NovelRecords = Awaited<ReturnType<typeof loadRecords>>;
 
 export async function loadRecords(database: Database) {
-    const rows = await database.getAllAsync<{ novel: string }>(SELECT_NOVELS, []);
+    const rows = await database.query<{ novel: string }>(SELECT_NOVELS);
     const novels = rows.map((row) => JSON.parse(row.novel) as Novel);
     const stored = new Map(novels.map((novel) => [novel.project.id, novel]));
     const oneAtATime = pLimit(1);
@@ -106,11 +106,11 @@ export async function loadRecords(database: Database) {
 
         const gone = [...before].map((row) => row[key]).filter((one) => !keys.has(one));
         const remove = `DELETE FROM ${part} WHERE projectId = ? AND ${String(key)} IN (SELECT value FROM json_each(?))`;
-        if (gone.length > 0) await database.runAsync(remove, [projectId, JSON.stringify(gone)]);
+        if (gone.length > 0) await database.query(remove, [projectId, JSON.stringify(gone)]);
 
         const changed = after.filter((row) => !before.has(row)).map((row) => ({ ...row, projectId }));
         if (changed.length > 0)
-            await database.runAsync(upsert(part, ["projectId", ...Object.keys(columns)]), [JSON.stringify(changed)]);
+            await database.query(upsert(part, ["projectId", ...Object.keys(columns)]), [JSON.stringify(changed)]);
     }
 
     return {
@@ -119,7 +119,7 @@ export async function loadRecords(database: Database) {
         save: (novel: Novel) =>
             oneAtATime(async () => {
                 await inTransaction(database, async () => {
-                    await database.runAsync(upsert("projects", Object.keys(PROJECT_COLUMNS)), [
+                    await database.query(upsert("projects", Object.keys(PROJECT_COLUMNS)), [
                         JSON.stringify([novel.project]),
                     ]);
                     for (const part of PARTS) await savePart(part, novel);
@@ -128,7 +128,7 @@ export async function loadRecords(database: Database) {
             }),
         remove: (projectId: string) =>
             oneAtATime(async () => {
-                await database.runAsync("DELETE FROM projects WHERE id = ?", [projectId]);
+                await database.query("DELETE FROM projects WHERE id = ?", [projectId]);
                 stored.delete(projectId);
             }),
     };

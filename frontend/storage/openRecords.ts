@@ -11,7 +11,7 @@ const DAMAGE = /malformed|not a database|corrupt|unsupported file format|no such
 const databaseName = (generation: number) => `inkpace-${generation}.db`;
 
 async function migrate(database: Database): Promise<void> {
-    const [state] = await database.getAllAsync<{ user_version: number }>("PRAGMA user_version", []);
+    const [state] = await database.query<{ user_version: number }>("PRAGMA user_version");
     const version = state?.user_version ?? 0;
     if (version > MIGRATIONS.length) {
         throw new Refusal(
@@ -19,15 +19,13 @@ async function migrate(database: Database): Promise<void> {
         );
     }
 
-    const [check] = await database.getAllAsync<{ quick_check: string }>("PRAGMA quick_check(1)", []);
+    const [check] = await database.query<{ quick_check: string }>("PRAGMA quick_check(1)");
     if (check?.quick_check !== "ok") throw new Error(`The database is corrupt: ${check?.quick_check}`);
 
     for (const [offset, step] of MIGRATIONS.slice(version).entries()) {
-        await inTransaction(database, () =>
-            database.execAsync(`${step} PRAGMA user_version = ${version + offset + 1};`)
-        );
+        await inTransaction(database, () => database.run(`${step} PRAGMA user_version = ${version + offset + 1};`));
     }
-    await database.execAsync("PRAGMA foreign_keys = ON");
+    await database.run("PRAGMA foreign_keys = ON");
 }
 
 async function openGeneration(databases: Databases, generation: number): Promise<NovelRecords> {
@@ -36,7 +34,7 @@ async function openGeneration(databases: Databases, generation: number): Promise
         await migrate(database);
         return await loadRecords(database);
     } catch (error) {
-        await database.closeAsync();
+        await database.close();
         throw error;
     }
 }

@@ -36,18 +36,21 @@ export function EditorMenu({ novel, chapter, onCommand, onSplit, onClose }: Prop
     if (sheet === "shortcuts") return <ShortcutsSheet onClose={onClose} />;
 
     const opens = (next: NextSheet) => ({ leadsOn: true, onPress: () => setSheet(next) });
+    const tiles: MenuItem[] = [
+        ...SHORTCUT_COMMANDS.map((name) => ({
+            icon: COMMANDS[name].icon,
+            title: COMMANDS[name].label,
+            onPress: () => onCommand(name),
+        })),
+        { icon: "book-open", title: "Search the novel", onPress: () => router.push(pageOf(projectId, "search")) },
+    ];
     const items: MenuItem[] = [
         isSprinting
             ? { icon: "stop-circle", title: "Stop sprint", onPress: sprinter.stop }
             : { icon: "clock", title: "Sprint", ...opens("sprint") },
         { icon: "help-circle", title: "Stuck?", ...opens("prompt") },
         { icon: "bookmark", title: "Leave a note", caption: novel.project.nextNote, ...opens("note") },
-        { icon: "book-open", title: "Search the novel", onPress: () => router.push(pageOf(projectId, "search")) },
-        ...SHORTCUT_COMMANDS.map((name) => ({
-            icon: COMMANDS[name].icon,
-            title: COMMANDS[name].label,
-            onPress: () => onCommand(name),
-        })),
+
         { icon: "edit-3", title: "Rename chapter", ...opens("rename") },
         { icon: "scissors", title: "Split chapter here", onPress: onSplit },
         {
@@ -58,5 +61,5 @@ export function EditorMenu({ novel, chapter, onCommand, onSplit, onClose }: Prop
         { icon: "command", title: "Keyboard shortcuts", ...opens("shortcuts") },
         { icon: "settings", title: "App settings", onPress: () => router.push("/settings") },
     ];
-    return <MenuSheet title={chapter.title} items={items} onClose={onClose} />;
+    return <MenuSheet title={chapter.title} tiles={tiles} items={items} onClose={onClose} />;
 }

@@ -24,6 +24,7 @@ import { EditorBanners } from "./EditorBanners";
 import { EditorBar } from "./EditorBar";
 import { EditorMenu } from "./EditorMenu";
 import { FindBar } from "./FindBar";
+import { KeepsCaret } from "./KeepsCaret";
 import { KeyRow } from "./KeyRow";
 
 export function EditorScreen({ novel, chapter }: { novel: Novel; chapter: Chapter }) {
@@ -42,7 +43,7 @@ export function EditorScreen({ novel, chapter }: { novel: Novel; chapter: Chapte
 
     const link = useEditorLink(projectId, isFinding);
     const { draft, failure } = useDraft(chapter, link);
-    const { splitAt, ...chapterCommands } = useChapterCommands(novel, chapter);
+    const { splitAt, ...chapterCommands } = useChapterCommands(novel, chapter, link);
     const split = () => draft && splitAt(draft.caret);
 
     // Every other command is the surface's.
@@ -96,8 +97,10 @@ export function EditorScreen({ novel, chapter }: { novel: Novel; chapter: Chapte
                         </View>
                         <EditorHost port={link.port} />
                     </View>
-                    {isFocused && <EditorBanners key={chapter.id} chapter={chapter} onSplit={split} />}
-                    {accessoryRow && keys.isOnscreen && <KeyRow onCommand={run} />}
+                    <KeepsCaret>
+                        {isFocused && <EditorBanners key={chapter.id} chapter={chapter} onSplit={split} />}
+                        {accessoryRow && keys.isOnscreen && <KeyRow onCommand={run} />}
+                    </KeepsCaret>
                 </KeyboardAvoidingView>
                 {showsMenu && (
                     <EditorMenu

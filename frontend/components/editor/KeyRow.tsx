@@ -1,5 +1,7 @@
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { tint } from "@/constants/colors";
+import { SIZE } from "@/constants/layout";
 import { COMMANDS, INSERTING_COMMANDS, type CommandName } from "@/editor/commands";
 import { useApp } from "@/hooks/useApp";
 import { usePalette } from "@/hooks/usePalette";
@@ -10,12 +12,12 @@ import { Type } from "../ui/Type";
 
 const PINNED: CommandName[] = ["undo", "redo", "hideKeyboard"];
 
-// A browser would move the focus to the key, and put the keyboard away.
-const leaveFocusAlone = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
-
 export function KeyRow({ onCommand }: { onCommand(name: CommandName): void }) {
     const { playHaptic } = useApp();
     const { keyRow, dimInk } = usePalette();
+    const [width, setWidth] = useState(Infinity);
+    const [scrolled, setScrolled] = useState(0);
+    const hasMoreKeys = scrolled + width < (INSERTING_COMMANDS.length - 0.5) * SIZE.target;
 
     function key(name: CommandName) {
         const { label, icon, inserts } = COMMANDS[name];
@@ -37,17 +39,29 @@ export function KeyRow({ onCommand }: { onCommand(name: CommandName): void }) {
     }
 
     return (
-        <View
-            {...leaveFocusAlone}
-            role="toolbar"
-            aria-label="Extra keys"
-            style={[flow.line, { backgroundColor: keyRow }]}>
-            <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.grow}>
+        <View role="toolbar" aria-label="Extra keys" style={[flow.line, { backgroundColor: keyRow }]}>
+            <ScrollView
+                horizontal
+                keyboardShouldPersistTaps="always"
+                showsHorizontalScrollIndicator={false}
+                scrollEventThrottle={100}
+                onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
+                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+                contentContainerStyle={styles.grow}>
                 {INSERTING_COMMANDS.map(key)}
             </ScrollView>
+            {hasMoreKeys && (
+                <View style={styles.more}>
+                    <Icon small name="chevron-right" tone="muted" />
+                </View>
+            )}
             <View style={[flow.line, styles.pinned, { borderColor: tint(dimInk) }]}>{PINNED.map(key)}</View>
         </View>
     );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 }, pinned: { borderLeftWidth: 1 } });
+const styles = StyleSheet.create({
+    grow: { flexGrow: 1 },
+    pinned: { borderLeftWidth: 1 },
+    more: { marginLeft: -SIZE.smallIcon, pointerEvents: "none" },
+});

@@ -43,6 +43,7 @@ export function useFieldLook(error: string | undefined) {
             borderWidth: 1,
             borderStyle: "solid",
             borderColor: error ? colors.danger : colors.hairline,
+            outlineColor: error ? colors.danger : colors.accent,
             backgroundColor: colors.surface,
         },
         lettering: { color: colors.text, fontFamily: FONTS.regular, fontSize: TEXT_ROLES.body.fontSize },

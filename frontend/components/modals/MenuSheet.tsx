@@ -1,3 +1,5 @@
+import { Tile } from "../inputs/Tile";
+import { Line } from "../ui/Flow";
 import { Row, Rows, type RowProps } from "../ui/Row";
 import { Sheet } from "./Sheet";
 
@@ -7,19 +9,34 @@ export interface MenuItem extends RowProps {
     leadsOn?: boolean;
 }
 
-export function MenuSheet({ title, items, onClose }: { title: string; items: MenuItem[]; onClose(): void }) {
+interface Props {
+    title: string;
+    /** Quick actions, side by side above the rest. */
+    tiles?: MenuItem[];
+    items: MenuItem[];
+    onClose(): void;
+}
+
+export function MenuSheet({ title, tiles, items, onClose }: Props) {
+    const closing = ({ leadsOn, onPress, ...item }: MenuItem) => ({
+        ...item,
+        onPress() {
+            if (!leadsOn) onClose();
+            onPress();
+        },
+    });
     return (
         <Sheet title={title} onClose={onClose}>
+            {tiles && (
+                <Line wrap gap="s" style={{ alignItems: "stretch" }}>
+                    {tiles.map((item) => (
+                        <Tile key={item.title} {...closing(item)} />
+                    ))}
+                </Line>
+            )}
             <Rows>
-                {items.map(({ leadsOn, onPress, ...row }) => (
-                    <Row
-                        key={row.title}
-                        {...row}
-                        onPress={() => {
-                            if (!leadsOn) onClose();
-                            onPress();
-                        }}
-                    />
+                {items.map((item) => (
+                    <Row key={item.title} {...closing(item)} />
                 ))}
             </Rows>
         </Sheet>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { createContext, useEffect, type ReactNode } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE, SPACE } from "@/constants/layout";
 import { MOTION } from "@/constants/motion";
@@ -41,6 +41,9 @@ export function Sheet({ title, emblem, closeLabel = "Close", testID, onClose, ch
                 accessibilityLabel={null}
                 handleComponent={null}
                 backgroundComponent={null}
+                // Otherwise a browser scrolls the sheet's frame toward a field that takes the focus on the way up.
+                detached={Platform.OS === "web"}
+                enableOverDrag={false}
                 enablePanDownToClose
                 keyboardBlurBehavior="restore"
                 animationConfigs={{ duration: MOTION.fade }}

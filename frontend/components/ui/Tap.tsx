@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { SIZE } from "@/constants/layout";
 import { OPACITY } from "@/constants/motion";
+import { usePalette } from "@/hooks/usePalette";
 
 export interface TapProps extends Omit<PressableProps, "style" | "onPress"> {
     onPress(): void;
@@ -9,6 +10,7 @@ export interface TapProps extends Omit<PressableProps, "style" | "onPress"> {
 
 /** Anything that can be tapped: big enough for a thumb, and dimmed while pressed. */
 export function Tap({ style, role = "button", onPress, ...props }: TapProps) {
+    const outlineColor = usePalette().accent;
     // In a browser, Pressable answers the space bar only on buttons.
     function onKeyDown(event: { key: string; preventDefault(): void }) {
         if (event.key !== " ") return;
@@ -23,6 +25,7 @@ export function Tap({ style, role = "button", onPress, ...props }: TapProps) {
             onPress={() => onPress()}
             style={({ pressed }) => [
                 styles.target,
+                { outlineColor },
                 style,
                 pressed && styles.pressed,
                 props.disabled && styles.disabled,

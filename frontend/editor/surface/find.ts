@@ -17,7 +17,8 @@ import type { FindStep } from "../messages";
 
 /** The app draws the find bar. CodeMirror marks matches only while it has a panel, so it gets an empty one. */
 export const finding = search({
-    createPanel: () => ({ dom: document.createElement("div") }),
+    // At the bottom, a hidden panel would be taken to cover the whole page.
+    createPanel: () => ({ dom: document.createElement("div"), top: true }),
     scrollToMatch: (range) => EditorView.scrollIntoView(range, { y: "center" }),
 });
 

@@ -49,7 +49,11 @@ export function look({ fontSize, dark, typewriter, focusMode }: EditorOptions): 
             },
             { dark }
         ),
-        EditorView.scrollMargins.of(() => ({ top: EDITOR.barHeight + line / 2, bottom: line })),
+        EditorView.coveredMargins.of(({ dom }) => ({
+            elt: dom,
+            top: dom.getBoundingClientRect().top + EDITOR.barHeight,
+        })),
+        EditorView.cursorScrollMargin.of({ x: 0, y: line / 2 }),
         typewriter ? typewriterScrolling : [],
         focusMode ? highlightActiveLine() : [],
     ];

@@ -8,6 +8,7 @@ import { countMatches, FIND_STEPS, finding, setFind } from "./find";
 import { lockedUntil, touchesLockedText } from "./forwardOnly";
 import { keys, runCommand } from "./keys";
 import { look } from "./look";
+import { startSwitch, takeTypeAhead, typeAhead } from "./typeAhead";
 import { wordDifference } from "./wordDifference";
 
 const RECOUNT_MATCHES_MS = 150;
@@ -23,6 +24,7 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
     const fixed = [
         history({ minDepth: 500 }),
         finding,
+        typeAhead,
         keys((name) => emit({ type: "shortcut", name })),
         EditorView.lineWrapping,
         EditorState.tabSize.of(7),
@@ -35,7 +37,11 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
             autocapitalize: "sentences",
         }),
         EditorView.domEventObservers({
-            click: () => emit({ type: "tap" }),
+            click() {
+                emit({ type: "tap" });
+                // The bar that a tap brings must not cover the caret.
+                view.dispatch({ scrollIntoView: true, userEvent: "select.pointer" });
+            },
             focus: () => emit({ type: "focus", focused: true }),
             blur: () => emit({ type: "focus", focused: false }),
         }),
@@ -75,6 +81,7 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
             number,
             number,
         ];
+        const typedAhead = takeTypeAhead(view);
         loadId = message.loadId;
         editNumber = 0;
         // A new state has a new history, so undo never reaches into another chapter.
@@ -87,6 +94,11 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
         );
         // It is shown only once it has a chapter, so that nothing can be typed into nowhere.
         if (!view.dom.isConnected) parent.append(view.dom);
+        if (typedAhead)
+            view.dispatch({
+                changes: { from: head, insert: typedAhead },
+                selection: { anchor: head + typedAhead.length },
+            });
         view.dispatch({ effects: EditorView.scrollIntoView(head, { y: "center" }) });
         view.focus();
     }
@@ -95,6 +107,8 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
         switch (message.type) {
             case "load":
                 return load(message);
+            case "switching":
+                return view.dispatch({ effects: startSwitch.of(null) });
             case "options":
                 adjustments = [look(message.options), message.options.forwardOnly ? lockedUntil : []];
                 return view.dispatch({ effects: adjustable.reconfigure(adjustments) });

@@ -91,10 +91,10 @@ export function createDesk(library: Library, clock: Pick<Clock, "now">, state: S
         unsavedText: () => [...unsaved].map((draft) => draft.text()).join("\n\n\n"),
 
         async open(key: ChapterKey): Promise<Draft> {
-            opened =
-                [...unsaved].find(({ chapter }) => chapter.id === key.id) ??
-                new Draft(await library.openChapter(key), onEdit);
-            return opened;
+            const held = () => [...unsaved].find(({ chapter }) => chapter.id === key.id);
+            const draft = held() ?? new Draft(await library.openChapter(key), onEdit);
+            // A last keystroke can arrive while the file is being read.
+            return (opened = held() ?? draft);
         },
 
         /** For work that would be wrong without the latest text. */

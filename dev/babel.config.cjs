@@ -1,0 +1,1 @@
+module.exports = require("@inkpace/frontend/babel.config.cjs");

@@ -1,0 +1,1 @@
+module.exports = require("@inkpace/frontend/metro.config.cjs");
