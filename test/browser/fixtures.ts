@@ -7,6 +7,7 @@ import { writerAt } from "../support/writer";
 export const FIRST_MORNING = new Date("2027-11-01T09:00:00-04:00");
 
 export const test = base.extend({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     site: async ({}, provide) => {
         const site = await serveSite();
         await provide(site);

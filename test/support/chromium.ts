@@ -1,10 +1,11 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
+import { env } from "node:process";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
 export function findChromium() {
-    const { CHROMIUM_PATH, PATH = "" } = process.env;
+    const { CHROMIUM_PATH, PATH = "" } = env;
     const places = CHROMIUM_PATH
         ? [CHROMIUM_PATH]
         : PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
@@ -17,7 +18,7 @@ export function findChromium() {
 export const launchOptions = () => ({
     executablePath: findChromium(),
     args: ["--disable-quic"],
-    env: { LANG: "C.UTF-8", ...process.env },
+    env: { LANG: "C.UTF-8", ...env },
 });
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: "en-US", timezoneId: "America/New_York" };

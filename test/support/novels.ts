@@ -37,3 +37,13 @@ export function novelAfter(saves = [], settings = {}) {
 
 export const everyDay = (first, last, words) =>
     Array.from({ length: last - first + 1 }, (_, index) => [first + index, words]);
+
+export const FRIEND = {
+    id: "owl",
+    name: "Night owl",
+    sentAt: "2027-11-12T03:00:00.000Z",
+    targetWords: 50_000,
+    startDate: "2027-11-01",
+    deadline: "2027-11-30",
+    totals: [900, 2400, 2400, 4100, 5000, 7800, 9100, 9100, 11_000, 13_200, 14_650],
+};

@@ -23,5 +23,9 @@ export function originFiles(page) {
         read: (path) => run("read", path).catch(() => null),
         write: (path, data) => run("write", path, data),
         remove: (path) => run("remove", path),
+        async readAll(folder) {
+            const read = async (name) => [name, await run("read", `${folder}/${name}`)];
+            return Object.fromEntries(await Promise.all((await run("list", folder)).map(read)));
+        },
     };
 }

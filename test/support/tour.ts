@@ -3,6 +3,7 @@ import { expect } from "@playwright/test";
 import { progressCode } from "@inkpace/shared/contestCode";
 import { seededProse } from "../../dev/samples/prose";
 import { sampleFolder, SAMPLES } from "../../dev/samples/sampleNovels";
+import { FRIEND } from "./novels";
 
 /** Puts novels in Documents as a computer would; the app takes them in at its next launch. */
 export async function placeSamples(writer, samples, today) {
@@ -13,16 +14,6 @@ export async function placeSamples(writer, samples, today) {
     await writer.page.reload();
     await writer.button("Dismiss").click({ timeout: 120_000 });
 }
-
-const FRIEND = {
-    id: "owl",
-    name: "Night owl",
-    sentAt: "2027-11-12T03:00:00.000Z",
-    targetWords: 50_000,
-    startDate: "2027-11-01",
-    deadline: "2027-11-30",
-    totals: [900, 2400, 2400, 4100, 5000, 7800, 9100, 9100, 11_000, 13_200, 14_650],
-};
 
 /** Visits every screen and sheet, calling `look` with a name at each. */
 export async function tour(writer, cloud, look, title = "Harbor Lights") {

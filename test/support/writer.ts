@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { browserDialogs } from "./browserDialogs";
 import { originFiles } from "./originFiles";
 
 /** What a writer does with the app, by the names they see. */
@@ -24,8 +25,8 @@ export function writerAt(page) {
         await page.keyboard.press("ControlOrMeta+v");
     }
 
-    async function write() {
-        await tap("Write");
+    async function write(way = "Write") {
+        await tap(way);
         await expect(editor).toBeFocused();
     }
 
@@ -50,6 +51,7 @@ export function writerAt(page) {
     }
 
     return {
+        ...browserDialogs(page),
         page,
         disk,
         button,
@@ -65,12 +67,32 @@ export function writerAt(page) {
         fromBar,
         pick,
         type: (words) => page.keyboard.type(words),
-        press: (keys) => page.keyboard.press(keys.replace("Mod", "ControlOrMeta")),
+
         toggle: (name) => page.getByRole("switch", { name }).click(),
         sees: (words) => expect(text(words).first()).toBeVisible(),
         hasFile: (name, content) => expect.poll(async () => disk.read(`${await folder()}/${name}`)).toEqual(content),
         hasFiles: (...names) => expect.poll(async () => disk.list(await folder())).toEqual([...names, "project.txt"]),
         clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+
+        kept: (name) => page.evaluate((key) => JSON.parse(localStorage[key]).state, `inkpace.${name}`),
+
+        async press(...keys) {
+            for (const key of keys) await page.keyboard.press(key.replace("Mod", "ControlOrMeta"));
+        },
+
+        async writeAndLeave(words) {
+            const before = await shown("total-words").innerText();
+            await write();
+            await page.keyboard.insertText(words);
+            await fromBar("Back");
+            await expect(shown("total-words")).not.toHaveText(before);
+        },
+
+        async pasteMessage(message) {
+            await tap("Paste a friend’s message");
+            await fill({ "Their message": message });
+            await tap("Open");
+        },
 
         async seesFigures(figures) {
             for (const [id, value] of Object.entries(figures)) await expect(shown(id)).toHaveText(value);

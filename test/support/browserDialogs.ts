@@ -1,0 +1,34 @@
+/** Answers for what a headless browser can't show, and faults that it can't be put into. */
+export function browserDialogs(page) {
+    return {
+        /** The folder picker gives a real folder, in the origin-private file system. */
+        willPickFolder: (name) =>
+            page.evaluate((picked) => {
+                window.showDirectoryPicker = async () =>
+                    (await navigator.storage.getDirectory()).getDirectoryHandle(picked, { create: true });
+            }, name),
+
+        /** The share sheet completes, or fails with this error. Gives a way to read what it was last handed. */
+        async willShare(errorName?) {
+            await page.evaluate((name) => {
+                navigator.share = async ({ text }) => {
+                    window.lastShared = text;
+                    if (name) throw new DOMException("Share failed", name);
+                };
+            }, errorName);
+            return () => page.evaluate(() => window.lastShared);
+        },
+
+        /** Every write fails as on a full disk. Gives a way to end that. */
+        async fillDisk() {
+            await page.evaluate(() => {
+                window.realWrite = FileSystemWritableFileStream.prototype.write;
+                FileSystemWritableFileStream.prototype.write = async function () {
+                    await this.abort();
+                    throw new DOMException("No room", "QuotaExceededError");
+                };
+            });
+            return () => page.evaluate(() => void (FileSystemWritableFileStream.prototype.write = window.realWrite));
+        },
+    };
+}
