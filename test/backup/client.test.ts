@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from "vitest";
-import { failure } from "../../frontend/api/failures";
-import { createHttpBackupService } from "../../frontend/api/httpBackupService";
+import { failure } from "@/api/failures";
+import { createHttpBackupService } from "@/api/httpBackupService";
 import { byName, chapter, extended, filesOf } from "./support/novels";
 import { holdAt } from "./support/relay";
 import { newScene, suiteStack } from "./support/scene";

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { failure } from "../../frontend/api/failures";
-import { BackupError, type BackupService, type CloudLogin } from "../../frontend/services/backup/BackupService";
+import { failure } from "@/api/failures";
+import { BackupError, type BackupService, type CloudLogin } from "@/services/backup/BackupService";
 import { byName, chapter, chapters, extended, filesOf, newFolderName } from "./support/novels";
 
 export interface Subject {

@@ -3,7 +3,7 @@ import { mkdirSync } from "node:fs";
 import { createServer, type AddressInfo } from "node:net";
 import { join } from "node:path";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { failure } from "../../frontend/api/failures";
+import { failure } from "@/api/failures";
 import { callApi, roundOf } from "./support/api";
 import { connectedDevice, newDevice } from "./support/device";
 import { byName, chapters, filesOf } from "./support/novels";

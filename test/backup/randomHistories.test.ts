@@ -4,8 +4,8 @@ import { roundSchema } from "../../backend/internal/handlers/backup/types";
 import { tolerate } from "../../backend/internal/problem";
 import { sha256 } from "../../backend/internal/storage/secrets";
 import { seededRandom } from "../../dev/samples/prose";
-import { checkedFiles } from "../../frontend/api/failures";
-import { uploadFolder } from "../../frontend/api/upload";
+import { checkedFiles } from "@/api/failures";
+import { uploadFolder } from "@/api/upload";
 import { memoryDrive } from "./support/memoryDrive";
 import { byName, filesOf, type TestChapter } from "./support/novels";
 

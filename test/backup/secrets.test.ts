@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { failure } from "../../frontend/api/failures";
+import { failure } from "@/api/failures";
 import { callApi, roundOf } from "./support/api";
 import { connectedDevice, newDevice } from "./support/device";
 import { filesOf } from "./support/novels";

@@ -1,7 +1,7 @@
 import { mkdirSync, readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, test } from "vitest";
-import { failure } from "../../frontend/api/failures";
+import { failure } from "@/api/failures";
 import { callApi } from "./support/api";
 import { byName, chapter, chapters, extended, filesOf } from "./support/novels";
 import { passThrough } from "./support/relay";

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { BackupError } from "../../frontend/services/backup/BackupService";
+import { BackupError } from "@/services/backup/BackupService";
 import type { CloudStack } from "../support/cloudStack";
 import { byName, chapter, extended, filesOf, newFolderName } from "./support/novels";
 import { passThrough, type Rule } from "./support/relay";

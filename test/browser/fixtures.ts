@@ -43,13 +43,7 @@ export const test = base.extend({
     cloud: async ({ site }, provide) => {
         const stack = await startCloudStack();
         site.apiUrl = stack.apiUrl;
-        async function connect(writer, changes = {}) {
-            const { address, username, password } = { ...stack.login, ...changes };
-            if (!(await writer.field("Address").isVisible())) await writer.tap("Connect");
-            await writer.fill({ Address: address, "User name": username, "App password": password });
-            await writer.tap("Connect");
-        }
-        await provide({ ...stack, connect });
+        await provide({ ...stack, connect: (writer, changes) => writer.connect({ ...stack.login, ...changes }) });
         await stack.stop();
     },
 });

@@ -88,6 +88,12 @@ export function writerAt(page) {
             await expect(shown("total-words")).not.toHaveText(before);
         },
 
+        async connect({ address, username, password }) {
+            if (!(await field("Address").isVisible())) await tap("Connect");
+            await fill({ Address: address, "User name": username, "App password": password });
+            await tap("Connect");
+        },
+
         async pasteMessage(message) {
             await tap("Paste a friend’s message");
             await fill({ "Their message": message });

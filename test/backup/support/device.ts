@@ -1,6 +1,6 @@
 import { sha256 } from "../../../backend/internal/storage/secrets";
-import { createHttpBackupService } from "../../../frontend/api/httpBackupService";
-import type { CloudLogin } from "../../../frontend/services/backup/BackupService";
+import { createHttpBackupService } from "@/api/httpBackupService";
+import type { CloudLogin } from "@/services/backup/BackupService";
 
 export function memoryKeyValue() {
     const items = new Map<string, string>();

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { seededProse } from "../../../dev/samples/prose";
-import type { BackupFile } from "../../../frontend/services/backup/BackupService";
+import type { BackupFile } from "@/services/backup/BackupService";
 import { chapterFileName, folderNameFor, MANIFEST_NAME } from "../../../shared/names";
 
 export interface TestChapter {
