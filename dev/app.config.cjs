@@ -1,1 +1,4 @@
-module.exports = require("@inkpace/frontend/app.config.cjs");
+const shippedConfig = require("@inkpace/frontend/app.config.cjs");
+
+// The routes, and so their types, belong to the frontend.
+module.exports = () => ({ ...shippedConfig(), experiments: { typedRoutes: false } });

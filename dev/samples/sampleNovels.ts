@@ -6,7 +6,7 @@ import { chapterFileName, MANIFEST_NAME } from "@inkpace/shared/names";
 import { defaultSettings } from "@inkpace/shared/projectForm";
 import { streaksOf } from "@inkpace/shared/streaks";
 import { tallyChange } from "@inkpace/shared/tallies";
-import { emptyNovel } from "../../frontend/services/library/projects";
+import { emptyNovel } from "@/services/library/projects";
 import { seededProse, seededRandom } from "./prose";
 
 export interface Sample {

@@ -1,6 +1,6 @@
-import { checkedFiles, checkedLogin, failure } from "@inkpace/frontend/api/failures";
-import { TIMEOUT_MS, type KeyValue } from "@inkpace/frontend/api/options";
-import type { BackupService, CloudLogin } from "@inkpace/frontend/services/backup/BackupService";
+import { checkedFiles, checkedLogin, failure } from "@/api/failures";
+import { TIMEOUT_MS, type KeyValue } from "@/api/options";
+import type { BackupService, CloudLogin } from "@/services/backup/BackupService";
 import { compareNaturally, MANIFEST_NAME } from "@inkpace/shared/names";
 import { accountLabelOf } from "@inkpace/shared/backupLogin";
 import type { TextFile } from "@inkpace/shared/model";

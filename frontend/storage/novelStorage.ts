@@ -72,12 +72,10 @@ export async function openNovelStorage(adapters: StorageAdapters) {
         await settle(projectId, onProgress);
     }
 
-    // A project that can't be settled now is tried again before its next use, and holds up no other.
-    for (const projectId of [...interrupted]) await settle(projectId).catch(() => undefined);
-
     return {
         novels: novels as ReadonlyMap<string, Novel>,
         settle,
+        unsettled: (): string[] => [...interrupted, ...unfinished.keys()],
 
         save({ onProgress, ...change }: NovelChange): Promise<void> {
             const { id } = change.novel.project;

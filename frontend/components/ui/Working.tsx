@@ -18,7 +18,7 @@ export function Working({ label, progress }: { label: string; progress?: number 
     if (!isSlow) return null;
     const isMeasured = typeof progress === "number";
     return (
-        <Column gap="s">
+        <Column gap="s" testID="working">
             <Line>
                 {!isMeasured && <ActivityIndicator aria-label={label} color={accent} />}
                 <Type as="caption" style={flow.shrink}>

@@ -20,6 +20,7 @@ export interface Manuscript {
 export async function openLibrary(adapters: LibraryAdapters, onNotice: (notice: Notice) => void) {
     const shelf = await openShelf(adapters, onNotice);
     const { adoptUnknownFolders, restoreNovel } = foundNovelActions(shelf);
+    await shelf.finishInterruptedWork();
     await adoptUnknownFolders();
 
     return {
@@ -43,6 +44,7 @@ export async function openLibrary(adapters: LibraryAdapters, onNotice: (notice: 
             }),
 
         async checkFolders(): Promise<void> {
+            await shelf.finishInterruptedWork();
             for (const { project } of [...shelf.novels.values()]) {
                 await shelf
                     .withNovel(project.id, (novel) => takeInOutsideChanges(shelf, novel))

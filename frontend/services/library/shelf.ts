@@ -98,6 +98,11 @@ export async function openShelf(adapters: LibraryAdapters, onNotice: (notice: No
         inTurn,
         remove: storage.remove,
 
+        /** A project that can't be settled now is tried again before its next use, and holds up no other. */
+        async finishInterruptedWork(): Promise<void> {
+            for (const projectId of storage.unsettled()) await inTurn(projectId, async () => {}).catch(() => undefined);
+        },
+
         withNovel: <Result>(projectId: string, work: (novel: Novel) => Promise<Result>) =>
             inTurn(projectId, () => work(current(projectId))),
 
