@@ -16,5 +16,10 @@ export function EditorHost({ port }: Pick<EditorLink, "port">) {
         };
     }, [port]);
 
-    return <div ref={parent} style={{ position: "absolute", inset: 0 }} />;
+    // At each key CodeMirror measures every ancestor up to a fixed one. Containment keeps that one in its place.
+    return (
+        <div style={{ position: "absolute", inset: 0, contain: "strict" }}>
+            <div ref={parent} style={{ position: "fixed", inset: 0 }} />
+        </div>
+    );
 }

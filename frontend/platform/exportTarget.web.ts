@@ -1,5 +1,4 @@
 import type { ExportTarget } from "@/services/adapters";
-import { entriesOf, fileIn, writeIn } from "./browserFolders";
 import { download } from "./download";
 
 declare global {
@@ -24,10 +23,16 @@ export function createExportTarget(): ExportTarget {
                 .catch(nullIfCancelled);
             if (!parent) return null;
             const folder = await parent.getDirectoryHandle(folderName, { create: true });
+            const names = [];
+            for await (const name of folder.keys()) names.push(name);
             return {
-                names: (await entriesOf(folder)).map(({ name }) => name),
-                readText: async (name) => (await fileIn(folder, name)).text(),
-                write: (file) => writeIn(folder, file),
+                names,
+                readText: async (name) => (await (await folder.getFileHandle(name)).getFile()).text(),
+                async write({ name, text }) {
+                    const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+                    await stream.write(text);
+                    await stream.close();
+                },
                 remove: (name) => folder.removeEntry(name),
             };
         },

@@ -1,6 +1,7 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
-import type { FileInfo, FileStore } from "@/storage/FileStore";
+import type { FileInfo, FileStore, Sha256 } from "@/storage/FileStore";
 import { DOCUMENTS } from "@/storage/paths";
 
 /** Names are encoded here because `Paths.join` leaves `[` and `]` as they are, and Android throws on those. */
@@ -24,6 +25,8 @@ function inExistingFolder(path: string): File {
 const infoOf = (file: File): FileInfo => ({ name: file.name, size: file.size, modifiedAt: file.lastModified ?? 0 });
 
 export const databaseFolder = (): string | undefined => uriOf("Private");
+
+export const sha256: Sha256 = (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
 
 export const files: FileStore = {
     readText: async (path) => new File(uriOf(path)).text(),

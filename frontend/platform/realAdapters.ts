@@ -1,6 +1,6 @@
 import { createFormat } from "@inkpace/shared/format";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
+import { randomUUID } from "expo-crypto";
 import { getCalendars, getLocales } from "expo-localization";
 import { Appearance } from "react-native";
 import { createHttpBackupService } from "@/api/httpBackupService";
@@ -8,15 +8,13 @@ import type { Adapters } from "@/services/adapters";
 import { clock } from "./clock";
 import { databases } from "./databases";
 import { createExportTarget } from "./exportTarget";
-import { files } from "./files";
+import { files, sha256 } from "./files";
 import { playHaptic } from "./haptics";
 import { lifecycle } from "./lifecycle";
 import { network } from "./network";
 import { notifications } from "./notifications";
 import { pickFiles } from "./pickFiles";
 import { sharing } from "./sharing";
-
-const sha256 = (text: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
 
 export function realAdapters(): Adapters {
     const baseUrl = process.env.EXPO_PUBLIC_API_URL;

@@ -9,6 +9,9 @@ const TRIALS = `
 
 for (const [index, [rule, , expected]] of FILE_CONTRACT.entries()) {
     test(`the browser's file store ${rule}`, async ({ page, site }) => {
+        await page.route("**/filesWorker", (route) =>
+            route.fulfill({ contentType: "text/javascript", body: bundle(`import "@/platform/filesWorker";`) })
+        );
         await page.goto(`${site.url}/metadata.json`);
         await page.addScriptTag({ content: bundle(TRIALS) });
         expect(await page.evaluate((trial) => window.runTrial(trial), index)).toEqual(expected);

@@ -74,6 +74,31 @@ test("chapters are added, renamed and moved, by drag or by menu, and their files
     await expect(writer.shown("chapter-row")).toContainText(["C3", "B2", "[draft]", "Chapter 4"]);
 });
 
+test("a long list shows all its chapters on request, and scrolls under a drag", async ({ writer, page }) => {
+    await writer.create();
+    await writer.importFiles(
+        Object.fromEntries(Array.from({ length: 60 }, (_, index) => [`Part ${index + 1}.txt`, "Fog."]))
+    );
+    await expect(writer.shown("chapter-row")).toHaveCount(40);
+    await writer.tap("Show all 60 chapters");
+    await expect(writer.shown("chapter-row")).toHaveCount(60);
+
+    await writer.shown("drag-handle").first().hover();
+    await page.mouse.down();
+    await page.mouse.move(30, 835, { steps: 20 });
+    await expect(writer.button("More options for Part 30")).toBeInViewport();
+    await page.mouse.up();
+    await writer.hasFile("20 - Part 21.txt", "Fog.");
+
+    await writer.tap("More options for Part 2", "Move to…");
+    await writer.fill({ "New place": "61" });
+    await writer.tap("Move");
+    await writer.sees("Enter a number from 1 to 60.");
+    await writer.fill({ "New place": "60" });
+    await writer.tap("Move");
+    await writer.hasFile("60 - Part 2.txt", "Fog.");
+});
+
 test("a swipe deletes a novel only after asking", async ({ writer, page }) => {
     await writer.create();
     await writer.writeAndLeave("Fog.");

@@ -58,10 +58,17 @@ test("after select all, delete and a restart, the chapter comes back from its ve
     await expect(writer.shown("version-row")).toContainText(["1 word", "400 words"]);
 });
 
-test("on a full disk the text is held, across chapters, until it can be saved", async ({ writer, page }) => {
+test("on a full disk the text is held, across chapters, until it can be saved", async ({
+    writer,
+    page,
+    context,
+    site,
+}) => {
     await writer.importFiles({ "A.txt": "Old.", "B.txt": "Other." });
     await writer.write(/^A, /);
-    const makeRoom = await writer.fillDisk();
+    const devTools = await context.newCDPSession(page);
+    const setRoom = (quotaSize?) => devTools.send("Storage.overrideQuotaForOrigin", { origin: site.url, quotaSize });
+    await setRoom(1);
     await writer.type("New. ");
     await writer.sees("Not saved");
     await writer.sees("out of space");
@@ -78,7 +85,7 @@ test("on a full disk the text is held, across chapters, until it can be saved", 
     expect(dialog.type()).toBe("beforeunload");
     await dialog.dismiss();
 
-    await makeRoom();
+    await setRoom();
     await writer.hasFile("01 - A.txt", "New. Old.");
     await expect(writer.text("Not saved")).toBeHidden();
 });

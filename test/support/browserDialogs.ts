@@ -1,4 +1,4 @@
-/** Answers for what a headless browser can't show, and faults that it can't be put into. */
+/** Answers for what a headless browser can't show. */
 export function browserDialogs(page) {
     return {
         /** The folder picker gives a real folder, in the origin-private file system. */
@@ -17,18 +17,6 @@ export function browserDialogs(page) {
                 };
             }, errorName);
             return () => page.evaluate(() => window.lastShared);
-        },
-
-        /** Every write fails as on a full disk. Gives a way to end that. */
-        async fillDisk() {
-            await page.evaluate(() => {
-                window.realWrite = FileSystemWritableFileStream.prototype.write;
-                FileSystemWritableFileStream.prototype.write = async function () {
-                    await this.abort();
-                    throw new DOMException("No room", "QuotaExceededError");
-                };
-            });
-            return () => page.evaluate(() => void (FileSystemWritableFileStream.prototype.write = window.realWrite));
         },
     };
 }

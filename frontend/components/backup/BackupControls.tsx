@@ -1,3 +1,4 @@
+import { PROBLEM_MESSAGES } from "@inkpace/shared/backupProblems";
 import { router } from "expo-router";
 import { useStore } from "zustand";
 import { useApp, useFormat, useNow } from "@/hooks/useApp";
@@ -7,15 +8,15 @@ import { SwitchRow } from "../inputs/SwitchRow";
 import { Column } from "../ui/Flow";
 import { Message } from "../ui/Message";
 import { Row, Rows } from "../ui/Row";
-import { Working } from "../ui/Working";
+import { WorkingOn } from "../ui/Working";
 
 export function BackupControls({ backups }: { backups: Backups }) {
     const { stores } = useApp();
     const { accountLabel, lastBackupAt, lastResult, lastError, autoBackup } = useStore(stores.backup);
-    const { progress, waitingForNetwork } = useStore(stores.backupActivity);
+    const isRunning = useStore(stores.backupActivity, ({ progress }) => progress !== null);
+    const isOffline = useStore(stores.backupActivity, ({ waitingForNetwork }) => waitingForNetwork);
     const format = useFormat();
     const now = useNow();
-    const isRunning = progress !== null;
 
     return (
         <Column gap="m">
@@ -36,11 +37,11 @@ export function BackupControls({ backups }: { backups: Backups }) {
                     onChange={(on) => stores.backup.setState({ autoBackup: on })}
                 />
             </Rows>
-            <Message>{waitingForNetwork && "No connection. Backup will run when you're online."}</Message>
+            <Message>{isOffline && PROBLEM_MESSAGES.offline}</Message>
             <Message tone="danger">
                 {lastResult === "failed" && !isRunning && lastError && `The last backup failed. ${lastError}`}
             </Message>
-            {isRunning && <Working label="Backing up" progress={progress} />}
+            <WorkingOn activity={stores.backupActivity} label="Backing up" />
             <Button label="Back up now" disabled={isRunning} onPress={backups.backUpNow} />
             <Button kind="quiet" label="Restore a novel" onPress={() => router.push("/restore")} />
         </Column>

@@ -7,7 +7,7 @@ import { Button } from "../inputs/Button";
 import { Message } from "../ui/Message";
 import { Row } from "../ui/Row";
 import { Section } from "../ui/Section";
-import { Working } from "../ui/Working";
+import { WorkingOn } from "../ui/Working";
 import { ConnectSheet } from "./ConnectSheet";
 
 /** Connects and disconnects the cloud storage, and shows its children once it is connected. */
@@ -35,7 +35,7 @@ export function CloudConnection({ children }: { children(backups: Backups): Reac
     );
     return (
         <Section title="Cloud storage" aside={connected && disconnect}>
-            {task.isBusy && <Working label="Disconnecting" />}
+            <WorkingOn activity={task.activity} label="Disconnecting" />
             {connected ? (
                 children(backups)
             ) : (

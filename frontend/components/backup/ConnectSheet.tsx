@@ -9,7 +9,7 @@ import { Button } from "../inputs/Button";
 import { TextField } from "../inputs/TextField";
 import { Sheet } from "../modals/Sheet";
 import { Message } from "../ui/Message";
-import { Working } from "../ui/Working";
+import { WorkingOn } from "../ui/Working";
 
 export function ConnectSheet({ backups, onClose }: { backups: Backups; onClose(): void }) {
     const [failure, setFailure] = useState<string>();
@@ -41,7 +41,7 @@ export function ConnectSheet({ backups, onClose }: { backups: Backups; onClose()
                 hint="Make one in your storage’s security settings. It is not kept on this device."
             />
             <Message tone="danger">{failure}</Message>
-            {task.isBusy && <Working label="Checking your storage" />}
+            <WorkingOn activity={task.activity} label="Checking your storage" />
             <Button label="Connect" onPress={connect} />
         </Sheet>
     );

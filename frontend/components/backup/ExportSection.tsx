@@ -11,7 +11,7 @@ import { Message } from "../ui/Message";
 import { Row, Rows } from "../ui/Row";
 import { Section } from "../ui/Section";
 import { Type } from "../ui/Type";
-import { Working } from "../ui/Working";
+import { WorkingOn } from "../ui/Working";
 
 const STEPS: Record<ExportTarget["kind"], string> = {
     documents:
@@ -53,7 +53,7 @@ export function ExportSection({ novel: { project, chapters } }: { novel: Novel }
                     }
                 />
             </Rows>
-            {task.isBusy && <Working label="Gathering your chapters" progress={task.progress} />}
+            <WorkingOn activity={task.activity} label="Gathering your chapters" />
             {result && (
                 <Banner onDismiss={() => setResult(null)}>
                     <Message>{`Exported ${format.count(result.chapterCount, "chapter")} and project.txt.`}</Message>

@@ -12,7 +12,7 @@ import { Loading } from "../ui/Loading";
 import { Message } from "../ui/Message";
 import { Row, Rows } from "../ui/Row";
 import { Screen } from "../ui/Screen";
-import { Working } from "../ui/Working";
+import { WorkingOn } from "../ui/Working";
 import { CloudConnection } from "./CloudConnection";
 
 function CloudNovels({ backups }: { backups: Backups }) {
@@ -42,7 +42,7 @@ function CloudNovels({ backups }: { backups: Backups }) {
             <Loading query={query} label="Looking in your storage" attempt="list your novels" />
             <Message>{query.data?.length === 0 && "There are no novels in this storage’s Inkpace folder yet."}</Message>
             <Message tone="danger">{failure}</Message>
-            {task.isBusy && <Working label="Restoring" progress={task.progress} />}
+            <WorkingOn activity={task.activity} label="Restoring" />
             <Rows>
                 {query.data?.map((novel) => (
                     <Row
@@ -51,7 +51,7 @@ function CloudNovels({ backups }: { backups: Backups }) {
                         aria-label={`Restore ${novel.title}`}
                         caption={describe(novel)}
                         trailing={<Icon name="download-cloud" tone="accent" />}
-                        disabled={task.isBusy}
+
                         onPress={() => restore(novel)}
                     />
                 ))}

@@ -1,25 +1,29 @@
 import type { Chapter, Novel } from "@inkpace/shared/model";
-import { useCallback, useReducer, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useCallback, useDeferredValue, useMemo, useReducer, useState } from "react";
 import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { useApp, useFormat } from "@/hooks/useApp";
+import { useGrowingCount } from "@/hooks/useGrowingCount";
 import { useTask } from "@/hooks/useTask";
 import { toast } from "@/stores/toast";
 import { Button } from "../inputs/Button";
 import { Section } from "../ui/Section";
 import { Type } from "../ui/Type";
-import { Working } from "../ui/Working";
+import { WorkingOn } from "../ui/Working";
 import { ChapterRow } from "./ChapterRow";
 import { ChapterSheets } from "./ChapterSheets";
 
 const SHOWN_AT_FIRST = 40;
+const DRAWN_AT_ONCE = 6;
 
 export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: AnimatedRef<Animated.ScrollView> }) {
     const { project, chapters } = novel;
     const { library } = useApp();
     const format = useFormat();
     const [showsAll, setShowsAll] = useState(false);
+    const isInFront = useDeferredValue(useIsFocused());
     const [chosen, setChosen] = useState<Chapter | null>(null);
     // After a move that failed, the list is drawn afresh in the true order.
     const [attempt, redraw] = useReducer((count: number) => count + 1, 0);
@@ -41,11 +45,13 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
         ({ item }: { item: Chapter }) => <ChapterRow chapter={item} onMenu={setChosen} />,
         []
     );
-    const shown = chapters.slice(0, showsAll ? undefined : SHOWN_AT_FIRST);
+    const wanted = showsAll ? chapters.length : Math.min(chapters.length, SHOWN_AT_FIRST);
+    const count = useGrowingCount(wanted, DRAWN_AT_ONCE);
+    const shown = useMemo(() => chapters.slice(0, count), [chapters, count]);
 
     return (
         <Section title="Chapters" aside={<Button kind="link" icon="plus" label="Add chapter" onPress={add} />}>
-            {task.isBusy && <Working label="Renumbering chapters" progress={task.progress} />}
+            <WorkingOn activity={task.activity} label="Renumbering chapters" />
             {chapters.length === 0 ? (
                 <Type tone="muted">Your first chapter begins when you do.</Type>
             ) : (
@@ -56,6 +62,8 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
                     columns={1}
                     customHandle
                     scrollableRef={scrollRef}
+                    // It asks for every frame while it is on, even behind the editor.
+                    autoScrollEnabled={isInFront && chapters.length > DRAWN_AT_ONCE}
                     dragActivationDelay={0}
                     activeItemScale={1.02}
                     enableActiveItemSnap={false}
@@ -68,7 +76,7 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
                     }}
                 />
             )}
-            {shown.length < chapters.length && (
+            {wanted < chapters.length && (
                 <Button
                     kind="link"
                     label={`Show all ${format.count(chapters.length, "chapter")}`}

@@ -5,6 +5,7 @@ import { pageOf } from "@/hooks/routes";
 import { useApp, useFormat } from "@/hooks/useApp";
 import { ConfirmSheet } from "../modals/ConfirmSheet";
 import { MenuSheet, type MenuItem } from "../modals/MenuSheet";
+import { MoveChapterSheet } from "./MoveChapterSheet";
 import { RenameChapterSheet } from "./RenameChapterSheet";
 
 interface Props {
@@ -19,9 +20,11 @@ export function ChapterSheets({ chapter, count, onMove, onClose }: Props) {
     const { id, projectId, title, position } = chapter;
     const { library, desk } = useApp();
     const words = useFormat().words(chapter.wordCount);
-    const [sheet, setSheet] = useState<"menu" | "rename" | "delete">("menu");
+    const [sheet, setSheet] = useState<"menu" | "rename" | "move" | "delete">("menu");
 
     if (sheet === "rename") return <RenameChapterSheet chapter={chapter} onClose={onClose} />;
+    if (sheet === "move")
+        return <MoveChapterSheet position={position} count={count} onMove={onMove} onClose={onClose} />;
     if (sheet === "delete") {
         return (
             <ConfirmSheet
@@ -38,6 +41,13 @@ export function ChapterSheets({ chapter, count, onMove, onClose }: Props) {
         { icon: "edit-3", title: "Rename", leadsOn: true, onPress: () => setSheet("rename") },
         { icon: "arrow-up", title: "Move up", disabled: position === 1, onPress: () => onMove(position - 1) },
         { icon: "arrow-down", title: "Move down", disabled: position === count, onPress: () => onMove(position + 1) },
+        {
+            icon: "corner-down-right",
+            title: "Move to…",
+            disabled: count === 1,
+            leadsOn: true,
+            onPress: () => setSheet("move"),
+        },
         {
             icon: "layers",
             title: "Earlier versions",

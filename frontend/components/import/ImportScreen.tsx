@@ -17,7 +17,7 @@ import { Message } from "../ui/Message";
 import { Divider, Row } from "../ui/Row";
 import { ListScreen } from "../ui/Screen";
 import { Type } from "../ui/Type";
-import { Working } from "../ui/Working";
+import { Working, WorkingOn } from "../ui/Working";
 
 export function ImportScreen({ novel: { project } }: { novel: Novel }) {
     const { library, stores } = useApp();
@@ -31,7 +31,7 @@ export function ImportScreen({ novel: { project } }: { novel: Novel }) {
         error,
         isLoading,
     } = useQuery({ queryKey: ["import", id], queryFn: () => readImport(files), enabled: files.length > 0 });
-    const chapters = keepsWhole && preview?.asOneChapter ? [preview.asOneChapter] : (preview?.chapters ?? []);
+    const chapters = keepsWhole && preview?.asOneChapter ? [preview.asOneChapter()] : (preview?.chapters ?? []);
 
     const importAll = () =>
         task.run("import this text", async (onProgress) => {
@@ -41,7 +41,7 @@ export function ImportScreen({ novel: { project } }: { novel: Novel }) {
 
     const footer = (
         <>
-            {task.isBusy && <Working label="Importing" progress={task.progress} />}
+            <WorkingOn activity={task.activity} label="Importing" />
             {preview ? (
                 <Button label="Import" onPress={importAll} />
             ) : (
@@ -67,7 +67,7 @@ export function ImportScreen({ novel: { project } }: { novel: Novel }) {
                     Choose one long .txt or .md file to split at its headings, or several to become a chapter each.
                 </Type>
             )}
-            {isLoading && <Working label="Reading" />}
+            {isLoading && <Working atOnce label="Reading" />}
             <Message tone="danger">{error && failureMessage(error, "read that")}</Message>
             {preview && (
                 <Column gap="s">

@@ -4,7 +4,7 @@ import type { OnProgress } from "@/storage/inParallel";
 import { Button } from "../inputs/Button";
 import { Message } from "../ui/Message";
 import { Type } from "../ui/Type";
-import { Working } from "../ui/Working";
+import { WorkingOn } from "../ui/Working";
 import { Sheet } from "./Sheet";
 
 interface Props {
@@ -27,7 +27,7 @@ export function ConfirmSheet({ title, consequence, verb, onConfirm, onClose }: P
         <Sheet title={title} closeLabel="Cancel" onClose={onClose}>
             <Type>{consequence}</Type>
             <Message tone="danger">{failure}</Message>
-            {task.isBusy && <Working label="Working" progress={task.progress} />}
+            <WorkingOn activity={task.activity} label="Working" />
             <Button kind="danger" label={verb} onPress={confirm} />
         </Sheet>
     );

@@ -1,10 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 import Svg, { Rect } from "react-native-svg";
 import { tint } from "@/constants/colors";
 import { RADIUS, SIZE } from "@/constants/layout";
-import { useFill } from "@/hooks/useFill";
+import { MOTION } from "@/constants/motion";
 import { usePalette } from "@/hooks/usePalette";
 
 interface Props {
@@ -22,16 +22,23 @@ const asProgress = ({ fraction, label }: Props) =>
         "aria-valuenow": Math.floor(fraction * 100),
     }) as const;
 
+// Sliding needs no layout, so the bar takes no time from the work that it reports on.
+const filling = {
+    animationName: css.keyframes({ from: { transform: [{ translateX: "-100%" }] } }),
+    animationDuration: MOTION.fill,
+    transitionProperty: "transform",
+    transitionDuration: MOTION.fill,
+} as const;
+
 export function ProgressBar(props: Props) {
     const { accent, action, actionLight } = usePalette();
-    const fill = useFill(props.fraction);
-    const filled = useAnimatedStyle(() => ({ width: `${fill.get() * 100}%` }));
+    const filled = { transform: [{ translateX: `${(props.fraction - 1) * 100}%` as const }] };
     return (
         <View {...asProgress(props)} style={styles.bar}>
             <Svg width="100%" height={SIZE.bar} style={StyleSheet.absoluteFill}>
                 <Rect width="100%" height={SIZE.bar} fill={tint(accent)} />
             </Svg>
-            <Animated.View style={[styles.bar, filled]}>
+            <Animated.View style={[styles.bar, filled, !useReducedMotion() && filling]}>
                 <LinearGradient
                     colors={[actionLight, action]}
                     start={[0, 0]}

@@ -82,6 +82,7 @@ export function ListScreen<Item>({ list, ...props }: ScreenProps & { list: FlatL
         <Frame {...props}>
             <FlatList
                 {...list}
+                windowSize={5}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 automaticallyAdjustKeyboardInsets

@@ -1,31 +1,40 @@
 import { useEffect, useState } from "react";
 import { ActivityIndicator } from "react-native";
+import { useStore } from "zustand";
 import { MOTION } from "@/constants/motion";
 import { usePalette } from "@/hooks/usePalette";
+import type { Activity } from "@/hooks/useTask";
 import { Column, flow, Line } from "./Flow";
 import { ProgressBar } from "./ProgressBar";
 import { Type } from "./Type";
 
-/** Shows work under way, but only once it has lasted long enough to notice. */
-export function Working({ label, progress }: { label: string; progress?: number | null }) {
+const PROGRESS_STEPS = 20;
+
+/** Shows work under way, by default only once it has lasted long enough to notice. */
+export function Working({ label, fraction, atOnce = false }: { label: string; fraction?: number; atOnce?: boolean }) {
     const { accent } = usePalette();
-    const [isSlow, setSlow] = useState(false);
+    const [isSlow, setSlow] = useState(atOnce);
     useEffect(() => {
         const timer = setTimeout(() => setSlow(true), MOTION.beforeProgress);
         return () => clearTimeout(timer);
     }, []);
 
     if (!isSlow) return null;
-    const isMeasured = typeof progress === "number";
     return (
         <Column gap="s" testID="working">
             <Line>
-                {!isMeasured && <ActivityIndicator aria-label={label} color={accent} />}
+                {fraction === undefined && <ActivityIndicator aria-label={label} color={accent} />}
                 <Type as="caption" style={flow.shrink}>
                     {label}…
                 </Type>
             </Line>
-            {isMeasured && <ProgressBar fraction={progress} label={label} />}
+            {fraction !== undefined && <ProgressBar fraction={fraction} label={label} />}
         </Column>
     );
+}
+
+/** The same for work that reports its progress, and nothing while there is none. */
+export function WorkingOn({ activity, label }: { activity: Omit<Activity, "setState">; label: string }) {
+    const step = useStore(activity, ({ progress }) => progress && Math.ceil(progress * PROGRESS_STEPS));
+    return step !== null && <Working label={label} fraction={step > 0 ? step / PROGRESS_STEPS : undefined} />;
 }

@@ -32,6 +32,8 @@ export function look({ fontSize, dark, typewriter, focusMode }: EditorOptions): 
                     fontFamily: `${FONTS.manuscript}, Georgia, serif`,
                     fontSize: `${fontSize}px`,
                     lineHeight: String(EDITOR.lineHeight),
+                    // The caret has no true place inside a joined pair of letters.
+                    fontVariantLigatures: "no-common-ligatures",
                     overscrollBehavior: "contain",
                     contain: "strict",
                 },

@@ -14,12 +14,13 @@ type CountedChapter = ChapterText & { wordCount: number };
 export interface ImportPreview {
     chapters: CountedChapter[];
     /** The same text unsplit, where one file was split at its headings. */
-    asOneChapter: CountedChapter | null;
+    asOneChapter: (() => CountedChapter) | null;
 }
 
 const counted = (chapter: ChapterText): CountedChapter => ({ ...chapter, wordCount: countWords(chapter.text) });
 
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
+const FRAME_MS = 20;
+const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, FRAME_MS));
 
 /** Reads picked files into chapters, storing nothing. */
 export async function readImport(picked: readonly PickedFile[]): Promise<ImportPreview> {
@@ -35,6 +36,7 @@ export async function readImport(picked: readonly PickedFile[]): Promise<ImportP
         throw new Refusal("That is more than one import can take. Bring the files in a few at a time.");
     }
 
+    await letScreenDraw();
     const texts = await inParallel(files, async ({ name, readBytes }) => ({
         title: titleFromFileName(name),
         text: readOutsideFile(name, await readBytes()),
@@ -55,5 +57,5 @@ export async function readImport(picked: readonly PickedFile[]): Promise<ImportP
     }
 
     await letScreenDraw();
-    return { chapters: split.map(counted), asOneChapter: single && split.length > 1 ? counted(single) : null };
+    return { chapters: split.map(counted), asOneChapter: single && split.length > 1 ? () => counted(single) : null };
 }
