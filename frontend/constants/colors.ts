@@ -4,6 +4,7 @@ const light = {
     /** Cards, sheets and fields. */
     surface: "#FFFFFF",
     hairline: "#E6E4EC",
+    fieldEdge: "#D3D0DE",
     /** A fill that shows on both the page and a sheet. */
     quiet: "#F1EFF6",
     text: "#16142A",
@@ -34,6 +35,7 @@ const dark: typeof light = {
     raised: "#191828",
     surface: "#191828",
     hairline: "#272539",
+    fieldEdge: "#45425E",
     quiet: "#272539",
     text: "#F6F4FB",
     muted: "#A09DB3",

@@ -16,7 +16,9 @@ export const SIZE = {
     dot: 8,
     chart: 140,
     swipeAction: 96,
-    tile: 72,
+    tile: 70,
+    figure: 78,
+    illustration: 232,
     switchThumb: 24,
     sheetHandle: 36,
     /** The least that a field or figure sharing a row shrinks to before the row wraps. */

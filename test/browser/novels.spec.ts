@@ -66,8 +66,10 @@ test("chapters are added, renamed and moved, by drag or by menu, and their files
     await writer.hasFiles("01 - B.txt", "02 - C.txt", "03 - A.txt");
 
     await writer.tap("More options for C", "Move up", "Add chapter", "More options for A", "Rename");
+    await expect(writer.field("New title")).toBeFocused();
     await writer.fill({ "New title": "Chapter 3 [draft] #2 100%" });
     await writer.tap("Rename");
+    await expect(writer.button(/^More options for Chapter 3/)).toBeFocused();
     await writer.hasFiles("01 - C.txt", "02 - B.txt", "03 - Chapter 3 [draft] #2 100%.txt", "04 - Chapter 4.txt");
     await writer.hasFile("03 - Chapter 3 [draft] #2 100%.txt", "Anchor.");
     await page.reload();

@@ -4,6 +4,7 @@ import { useCallback, useDeferredValue, useMemo, useReducer, useState } from "re
 import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
+import { SIZE } from "@/constants/layout";
 import { useApp, useFormat } from "@/hooks/useApp";
 import { useGrowingCount } from "@/hooks/useGrowingCount";
 import { useTask } from "@/hooks/useTask";
@@ -65,6 +66,8 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
                     // It asks for every frame while it is on, even behind the editor.
                     autoScrollEnabled={isInFront && chapters.length > DRAWN_AT_ONCE}
                     dragActivationDelay={0}
+                    // A touch on the handle is always a drag, however quickly it moves off.
+                    dragActivationFailOffset={SIZE.column}
                     activeItemScale={1.02}
                     enableActiveItemSnap={false}
                     overDrag="vertical"

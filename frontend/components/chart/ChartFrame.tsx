@@ -20,11 +20,12 @@ interface Props {
     summary: string;
     mostWords: number;
     ideal: { label: string; from: number; to: number };
+    whileEmpty?: string | false;
     children(scale: Scale): ReactNode;
 }
 
 /** What both charts share: the size, the ideal line and the dates. */
-export function ChartFrame({ goal, summary, mostWords, ideal, children }: Props) {
+export function ChartFrame({ goal, summary, mostWords, ideal, whileEmpty, children }: Props) {
     const { muted } = usePalette();
     const format = useFormat();
     const today = useToday();
@@ -38,6 +39,11 @@ export function ChartFrame({ goal, summary, mostWords, ideal, children }: Props)
     return (
         <Column gap="xs" accessible role="img" aria-label={summary}>
             <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+                {whileEmpty && (
+                    <Type {...label} centered style={styles.whileEmpty}>
+                        {whileEmpty}
+                    </Type>
+                )}
                 {width > 0 && (
                     <Svg width={width} height={SIZE.chart}>
                         {children(scale)}
@@ -71,5 +77,6 @@ export function ChartFrame({ goal, summary, mostWords, ideal, children }: Props)
 
 const styles = StyleSheet.create({
     plot: { height: SIZE.chart },
+    whileEmpty: { position: "absolute", top: "50%", left: 0, right: 0 },
     today: { position: "absolute", width: 2 * SPACE.section, marginLeft: -SPACE.section },
 });

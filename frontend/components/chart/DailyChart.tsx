@@ -51,6 +51,7 @@ export function DailyChart({ novel: { project, tallies } }: { novel: Novel }) {
         <ChartFrame
             goal={project}
             summary={summary}
+            whileEmpty={bars.length === 0 && "Each day you write adds a bar here."}
             mostWords={Math.max(ideal * 1.25, ...daily)}
             ideal={{ label: idealLabel, from: ideal, to: ideal }}>
             {draw}

@@ -8,7 +8,7 @@ import { Rings } from "../ui/Rings";
 import { Type } from "../ui/Type";
 
 export function ProgressRings({ targetWords, progress }: { targetWords: number; progress: Progress }) {
-    const { total, netToday, todayGoal, todayFraction, writtenToday, cutToday, resting } = progress;
+    const { total, netToday, todayGoal, todayFraction, writtenToday, cutToday, resting, goalMet } = progress;
     const { number, words } = useFormat();
     const { accent, today } = usePalette();
     const percent = `${number(Math.min(100, progress.percent))}%`;
@@ -54,6 +54,11 @@ export function ProgressRings({ targetWords, progress }: { targetWords: number; 
                             {resting ? "today, a rest day" : "today"}
                         </Type>
                     </Line>
+                    {goalMet && todayGoal > 0 && (
+                        <Type as="caption" tone="good">
+                            Today’s goal is met
+                        </Type>
+                    )}
                     {cutToday > 0 && (
                         <Type as="caption">{`${number(writtenToday)} written · ${number(cutToday)} cut`}</Type>
                     )}

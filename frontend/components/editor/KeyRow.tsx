@@ -17,7 +17,7 @@ export function KeyRow({ onCommand }: { onCommand(name: CommandName): void }) {
     const { keyRow, dimInk } = usePalette();
     const [width, setWidth] = useState(Infinity);
     const [scrolled, setScrolled] = useState(0);
-    const hasMoreKeys = scrolled + width < (INSERTING_COMMANDS.length - 0.5) * SIZE.target;
+    const hiddenWidth = INSERTING_COMMANDS.length * SIZE.target - width;
 
     function key(name: CommandName) {
         const { label, icon, inserts } = COMMANDS[name];
@@ -50,10 +50,8 @@ export function KeyRow({ onCommand }: { onCommand(name: CommandName): void }) {
                 contentContainerStyle={styles.grow}>
                 {INSERTING_COMMANDS.map(key)}
             </ScrollView>
-            {hasMoreKeys && (
-                <View style={styles.more}>
-                    <Icon small name="chevron-right" tone="muted" />
-                </View>
+            {hiddenWidth > 0 && (
+                <Icon small name={scrolled < hiddenWidth - SIZE.icon ? "chevron-right" : "chevron-left"} tone="muted" />
             )}
             <View style={[flow.line, styles.pinned, { borderColor: tint(dimInk) }]}>{PINNED.map(key)}</View>
         </View>
@@ -63,5 +61,4 @@ export function KeyRow({ onCommand }: { onCommand(name: CommandName): void }) {
 const styles = StyleSheet.create({
     grow: { flexGrow: 1 },
     pinned: { borderLeftWidth: 1 },
-    more: { marginLeft: -SIZE.smallIcon, pointerEvents: "none" },
 });

@@ -42,7 +42,7 @@ export function useFieldLook(error: string | undefined) {
             borderRadius: RADIUS.control,
             borderWidth: 1,
             borderStyle: "solid",
-            borderColor: error ? colors.danger : colors.hairline,
+            borderColor: error ? colors.danger : colors.fieldEdge,
             outlineColor: error ? colors.danger : colors.accent,
             backgroundColor: colors.surface,
         },

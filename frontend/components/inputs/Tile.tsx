@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { RADIUS, SIZE, SPACE } from "@/constants/layout";
+import { useFitsFourAcross } from "@/hooks/useFitsFourAcross";
 import { usePalette } from "@/hooks/usePalette";
 import { Icon } from "../ui/Icon";
 import { Tap } from "../ui/Tap";
@@ -8,7 +9,10 @@ import { Type } from "../ui/Type";
 
 /** A small button with its icon above its name, for a wrapping line of them. */
 export function Tile({ title, icon, onPress }: { title: string; icon?: IconName; onPress(): void }) {
-    const fit = { backgroundColor: usePalette().quiet, flexBasis: SIZE.tile * useWindowDimensions().fontScale };
+    const fit = {
+        backgroundColor: usePalette().quiet,
+        flexBasis: useFitsFourAcross(SIZE.tile) ? "20%" : "40%",
+    } as const;
     return (
         <Tap aria-label={title} onPress={onPress} style={[styles.tile, fit]}>
             {icon && <Icon name={icon} />}

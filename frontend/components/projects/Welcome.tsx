@@ -1,6 +1,8 @@
 import { router } from "expo-router";
+import { useWindowDimensions } from "react-native";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { tint } from "@/constants/colors";
+import { SIZE } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 import { Button } from "../inputs/Button";
 import { Column } from "../ui/Flow";
@@ -9,8 +11,10 @@ import { Type } from "../ui/Type";
 /** A first page with its first lines, inside a ring that has just begun. */
 function FirstPage() {
     const { accent, paper, hairline, dimInk, quiet } = usePalette();
+    // It gives way on a low screen, so that Create stays in view.
+    const height = Math.min(SIZE.illustration, useWindowDimensions().height / 4);
     return (
-        <Svg width="100%" height={232} viewBox="0 0 232 232">
+        <Svg width="100%" height={height} viewBox="0 0 232 232">
             <Circle cx={116} cy={116} r={106} stroke={tint(accent)} strokeWidth={12} fill="none" />
             <Path
                 d="M116 10a106 106 0 0 1 91.8 53"
