@@ -1,4 +1,4 @@
 const shippedConfig = require("@inkpace/frontend/app.config.cjs");
 
 // The routes, and so their types, belong to the frontend.
-module.exports = () => ({ ...shippedConfig(), experiments: { typedRoutes: false } });
+module.exports = { ...shippedConfig, experiments: { typedRoutes: false } };

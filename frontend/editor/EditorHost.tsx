@@ -1,6 +1,7 @@
 import { useEffect, useReducer, useRef } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
+import { nativeModule } from "@/modules/hardware-keys/nativeModule";
 import type { EditorLink } from "./editorLink";
 import page from "./generated/page.json";
 import type { FromSurface } from "./messages";
@@ -20,18 +21,24 @@ export function EditorHost({ port }: Pick<EditorLink, "port">) {
         [port]
     );
 
+    function receive(event: FromSurface) {
+        if (event.type === "focus" && event.focused) void nativeModule?.showKeyboard?.();
+        port.receive(event);
+    }
+
     return (
         <WebView
             key={life}
             ref={webView}
             source={page}
             originWhitelist={["*"]}
-            onMessage={({ nativeEvent }) => port.receive(JSON.parse(nativeEvent.data) as FromSurface)}
+            onMessage={({ nativeEvent }) => receive(JSON.parse(nativeEvent.data) as FromSurface)}
             onContentProcessDidTerminate={remount}
             onRenderProcessGone={remount}
             hideKeyboardAccessoryView
             keyboardDisplayRequiresUserAction={false}
             automaticallyAdjustContentInsets={false}
+            autoManageStatusBarEnabled={false}
             scrollEnabled={false}
             overScrollMode="never"
             textZoom={100}

@@ -3,7 +3,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, File } from "expo-file-system";
 import { Platform } from "react-native";
 import type { ExportFolder, ExportTarget } from "@/services/adapters";
-import { cacheFile } from "./cacheFile";
 
 const PICKED_FOLDER = "inkpace.exportFolder";
 /** The phone's own storage and its cards: all that a computer sees over USB, and where an address holds the file's name. */
@@ -34,7 +33,8 @@ async function open(folderName: string, pickAgain: boolean): Promise<ExportFolde
         parent
             .list()
             .filter((entry) => entry instanceof Directory)
-            .find(({ name }) => name === folderName) ?? parent.createDirectory(folderName);
+            // At the top of a storage, a name begins with the storage's own and a colon.
+            .find(({ name }) => name.split(":").at(-1) === folderName) ?? parent.createDirectory(folderName);
     const files = new Map(
         folder
             .list()
@@ -45,10 +45,12 @@ async function open(folderName: string, pickAgain: boolean): Promise<ExportFolde
         names: [...files.keys()],
         readText: async (name) => files.get(name)?.text() ?? "",
         remove: async (name) => files.get(name)?.delete(),
-        // Creating a file here would number it, and writing in place can leave the old ending, so it is copied in.
-        async write(file) {
-            const copy = cacheFile(file);
-            await copy.copy(folder, { overwrite: true }).finally(() => copy.delete());
+        // Beside the old file a new one would be numbered, and writing in place can leave the old ending.
+        async write({ name, text }) {
+            // These calls hold the thread, so progress is drawn between them.
+            await new Promise((resolve) => setTimeout(resolve));
+            files.get(name)?.delete();
+            folder.createFile(name, "text/plain").write(text);
         },
     };
 }

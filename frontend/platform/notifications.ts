@@ -1,10 +1,12 @@
 import { checksum } from "@inkpace/shared/plainText";
 import type { Reminder } from "@inkpace/shared/reminders";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as System from "expo-notifications";
 import { Platform } from "react-native";
 import type { Notifications } from "@/services/adapters";
 
 const CHANNEL = "reminders";
+const ASKED = "inkpace.askedForNotifications";
 
 const identifierOf = ({ projectId, at, title, body }: Reminder) =>
     `${projectId} ${at.getTime()} ${checksum(title + body)}`;
@@ -19,15 +21,17 @@ async function ensureChannel() {
 
 export const notifications: Notifications = {
     async permission() {
-        const { granted, status } = await System.getPermissionsAsync();
-        return granted ? "granted" : status;
+        const { status, canAskAgain } = await System.getPermissionsAsync();
+        // Android 13 and later say "denied" before anyone has been asked.
+        return status === "denied" && canAskAgain && !(await AsyncStorage.getItem(ASKED)) ? "undetermined" : status;
     },
 
     async askPermission() {
         // Android shows its question only once a channel exists.
         await ensureChannel();
-        const { granted } = await System.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-        return granted ? "granted" : "denied";
+        const { status } = await System.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+        await AsyncStorage.setItem(ASKED, "yes");
+        return status === "granted" ? "granted" : "denied";
     },
 
     async schedule(reminders) {

@@ -1,9 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import { Platform, Share } from "react-native";
 import type { Sharing } from "@/services/adapters";
-import { cacheFile } from "./cacheFile";
+import { uriUnder } from "./files";
 
 export const sharing: Sharing = {
     // expo-sharing takes only files and reports nothing, so text goes through React Native's own sheet.
@@ -25,7 +26,11 @@ export const sharing: Sharing = {
             () => "unavailable"
         ),
 
-    shareFile: async (file) => shareAsync(cacheFile(file).uri, { mimeType: "text/plain", UTI: "public.plain-text" }),
+    async shareFile({ name, text }) {
+        const copy = new File(uriUnder(Paths.cache, name));
+        copy.write(text);
+        await shareAsync(copy.uri, { mimeType: "text/plain", UTI: "public.plain-text" });
+    },
 
     copy: (text) => setStringAsync(text),
 };

@@ -50,6 +50,11 @@ if (Platform.OS === "ios") {
     test("export copies to a folder that is picked once", async () => {
         const picked = new Directory("content://com.android.externalstorage.documents/tree/primary%3ADocuments");
         picked.create({ intermediates: true });
+        // As Android's storage does: the name is escaped in the address, and one that is taken gets a number.
+        jest.spyOn(Directory.prototype, "createFile").mockImplementation(function (name) {
+            const named = (free) => new File(`${this.uri}/${encodeURIComponent(free)}`);
+            return named(name).exists ? named(name.replace(".txt", " (1).txt")) : named(name);
+        });
         const picker = jest
             .spyOn(Directory, "pickDirectoryAsync")
             .mockRejectedValueOnce({ code: "ERR_PICKER_CANCELLED" })

@@ -12,6 +12,7 @@ const scheduled = () => [...center.scheduled.values()].sort((a, b) => a.trigger.
 async function startWithReminders() {
     const app = await startWithNovel("3000");
     await tap("Settings");
+    expect(screen.queryByText(DENIED)).toBeNull();
     await after(() => fireEvent.press(toggle()));
     await tap("Save");
     return app;

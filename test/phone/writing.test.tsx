@@ -95,6 +95,15 @@ test("a screen that crashes is saved, and comes back with the text", async () =>
     expect([WebView.current === crashed, WebView.current.load.text]).toEqual([false, "Before"]);
 });
 
+test("a field in a sheet takes text, and a chapter's file follows its new title", async () => {
+    await startWithNovel();
+    await tap("Add chapter", "More options for Chapter 1", "Rename");
+    await fill("New title", "Fog: a start");
+    expect(screen.getByLabelText("New title")).toHaveDisplayValue("Fog: a start");
+    await tap("Rename");
+    expect(Object.keys(await projectFolder()).sort()).toEqual(["01 - Fog- a start.txt", "project.txt"]);
+});
+
 test("a build with no backend says that backup is not set up", async () => {
     await startWithNovel();
     await tap("Backup");

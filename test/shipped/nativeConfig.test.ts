@@ -25,6 +25,11 @@ test("Android's own manifest asks only for the network and haptics", () => {
     ]);
 });
 
+test("attaching a keyboard does not restart the Android activity", () => {
+    const handled = android.manifest.manifest.application[0].activity[0].$["android:configChanges"].split("|");
+    expect(handled).toEqual(expect.arrayContaining(["keyboard", "keyboardHidden", "navigation"]));
+});
+
 test.each(["apple", "android"])("autolinking finds the key handler for %s", (platform) => {
     expect(JSON.stringify(ask(`expo-modules-autolinking resolve --platform ${platform}`).modules)).toContain(
         "HardwareKeysModule"

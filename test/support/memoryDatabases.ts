@@ -1,6 +1,6 @@
 import initSqlJs from "sql.js";
 
-const engine = initSqlJs();
+export const engine = initSqlJs();
 
 /** Real SQLite, with its files in `stored`. `step` is called before each statement that changes anything. */
 export function memoryDatabases(stored = new Map(), step = (_kind) => {}) {

@@ -70,6 +70,7 @@ export function EditorScreen({ novel, chapter }: { novel: Novel; chapter: Chapte
         <KeyHandler {...keys.handlerProps}>
             <View
                 role="main"
+                collapsable={false}
                 style={[
                     flow.fill,
                     {

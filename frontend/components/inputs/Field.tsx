@@ -38,7 +38,7 @@ export function useFieldLook(error: string | undefined) {
     return {
         box: {
             minHeight: SIZE.control,
-            paddingInline: SPACE.l,
+            paddingHorizontal: SPACE.l,
             borderRadius: RADIUS.control,
             borderWidth: 1,
             borderStyle: "solid",

@@ -3,7 +3,10 @@ import { Field, useFieldLook } from "./Field";
 import type { PickerFieldProps } from "./PickerField.types";
 
 export function PickerField({ mode, value, onChange, ...field }: PickerFieldProps) {
-    const { box, lettering } = useFieldLook(field.error);
+    const {
+        box: { paddingHorizontal, ...box },
+        lettering,
+    } = useFieldLook(field.error);
     return (
         <Field {...field}>
             <input
@@ -15,7 +18,7 @@ export function PickerField({ mode, value, onChange, ...field }: PickerFieldProp
                 style={{
                     ...box,
                     ...lettering,
-                    paddingInline: `${SPACE.l}px ${SPACE.m}px`,
+                    paddingInline: `${paddingHorizontal}px ${SPACE.m}px`,
                     boxSizing: "border-box",
                     width: "100%",
                 }}

@@ -1,6 +1,6 @@
 import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
-import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
+import { FlatList, Platform, StyleSheet, View, type FlatListProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import Animated, { type AnimatedRef } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -85,6 +85,7 @@ export function ListScreen<Item>({ list, ...props }: ScreenProps & { list: FlatL
                 windowSize={5}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
+                keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
                 automaticallyAdjustKeyboardInsets
                 contentContainerStyle={[styles.column, styles.content]}
                 ListHeaderComponent={<Body {...props} />}

@@ -15,7 +15,12 @@ export const resetCenter = () =>
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: "date" };
 
-export const getPermissionsAsync = async () => ({ status: center.status, granted: center.status === "granted" });
+export async function getPermissionsAsync() {
+    const { status } = center;
+    // Android has no word for not having been asked, and allows a second asking.
+    if (Platform.OS === "android") return { status: status === "granted" ? status : "denied", canAskAgain: true };
+    return { status, canAskAgain: status !== "denied" };
+}
 
 export async function requestPermissionsAsync() {
     const canAsk = center.status === "undetermined" && (Platform.OS === "ios" || center.channels.length > 0);

@@ -11,6 +11,7 @@ import { AppRoot } from "@/boot/AppRoot";
 import { launch } from "@/boot/launch";
 import { files } from "@/platform/files";
 import { realAdapters } from "@/platform/realAdapters";
+import { engine } from "../../support/memoryDatabases";
 import { readTree } from "../../support/memoryFiles";
 import { resetCenter } from "./notificationCenter";
 import { WebView } from "./webView";
@@ -31,7 +32,7 @@ beforeEach(async () => {
     resetCenter();
     closeAll();
     stored.clear();
-    await AsyncStorage.clear();
+    await Promise.all([AsyncStorage.clear(), engine]);
 });
 
 /** Without real views, no scroll view has a native handle. */
@@ -49,10 +50,10 @@ export async function after(action, milliseconds = 0) {
 }
 
 /** Starts the app on its real adapters, as after a kill. */
-export async function start(changes = {}) {
+export async function start() {
     if (!screen.isDetached) screen.unmount();
     closeAll();
-    const launched = launch({ ...realAdapters(), ...changes });
+    const launched = launch(realAdapters());
     render(
         <AppRoot launched={launched}>
             <ExpoRoot context={routes} location="/" />
