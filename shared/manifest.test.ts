@@ -46,6 +46,7 @@ test("saving it in another editor changes nothing", () => {
 test("a damaged line costs only that line", () => {
     const manifest = read(text.replace("2027-11-01 | 0", "2027-11-0? | 0"));
     expect(manifest).toEqual({ ...read(text), tallies: novel.tallies.slice(1) });
+    expect(read(text.replace("Daily history", "Daily\u00a0history").replace("Sprints (", ""))).toEqual(read(text));
 });
 
 test("with no manifest, the folder gives the title and id", () => {

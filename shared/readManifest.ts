@@ -12,6 +12,8 @@ const whole = (cell = "") => (cell.startsWith("-") ? -1 : 1) * (parseCount(cell.
 const idIn = (cell = "") => UUID.exec(cell)?.[0];
 const instantIn = (cell = "") => (Number.isNaN(Date.parse(cell)) ? undefined : new Date(cell).toISOString());
 
+const cellsOf = (line: string) => line.split("|").map((cell) => cell.trim());
+
 function chapterRow([number, title, id]: string[]) {
     return whole(number) > 0 && title ? { position: whole(number), title: fitTitle(title), id: idIn(id) } : undefined;
 }
@@ -62,11 +64,12 @@ export function readManifest(text: string, folderName: string, today: Day) {
             ?.slice(name.length + 1)
             .trim() ?? "";
 
+    /** A row is known by its shape, so a damaged heading loses none. */
     function table<Row>(heading: string, readRow: (cells: string[]) => Row | undefined, key: keyof Row): Row[] {
         const rows = new Map<unknown, Row>();
-        for (const line of lines.includes(heading) ? lines.slice(lines.indexOf(heading) + 1) : []) {
-            if (Object.values(MANIFEST_TABLES).includes(line)) break;
-            const row = readRow(line.split("|").map((cell) => cell.trim()));
+        const width = cellsOf(heading).length;
+        for (const cells of lines.map(cellsOf)) {
+            const row = cells.length === width && readRow(cells);
             if (row) rows.set(row[key], row);
         }
         return [...rows.values()];
