@@ -51,3 +51,10 @@ test("there is always a way back, and every one passes the form", () => {
         { seed: 1, numRuns: 300 }
     );
 });
+
+test("more each day is not offered where nobody could write it", () => {
+    expect(waysBack(novelAfter([[1, 500]]), day(30)).map(({ kind }) => kind)).toEqual([
+        "laterDeadline",
+        "smallerTarget",
+    ]);
+});

@@ -7,7 +7,8 @@ import { daysWritten } from "./streaks";
 import { wordsByDay } from "./tallies";
 
 const RECENT_DAYS = 7;
-const FURTHEST_FINISH_DAYS = 3650;
+const FURTHEST_FINISH_DAYS = 730;
+const MOST_WORDS_A_DAY = 10_000;
 const TARGET_STEP = 100;
 
 /** Words a day over the last seven days. Today is not over, so it joins them only once it helps. */
@@ -51,12 +52,14 @@ export function waysBack(novel: Novel, today: Day): WayBack[] {
     const later = { startDate: newStart, deadline: earlierDay(finish, addDays(newStart, MAX_DAYS_AFTER_START)) };
     const smaller = Math.floor(Math.max(total, morningTotal + pace * daysLeft) / TARGET_STEP) * TARGET_STEP;
 
+    const canCatchUp = dailyShare(novel.project, morningTotal, today) <= Math.max(MOST_WORDS_A_DAY, 2 * planned);
+
     const offer = (kind: WayBack["kind"], possible: boolean, changes: Partial<Goal>): WayBack[] => {
         const goal = { targetWords, startDate, deadline, restDays, ...changes };
         return possible ? [{ kind, goal, wordsADay: dailyShare(goal, morningTotal, today) }] : [];
     };
     return [
-        ...offer("moreEachDay", daysLeft > 0, {}),
+        ...offer("moreEachDay", daysLeft > 0 && canCatchUp, {}),
         ...offer("laterDeadline", later.deadline > deadline && !deadlineProblem(later, today), later),
         ...offer("smallerTarget", smaller < targetWords && isTarget(smaller), { targetWords: smaller }),
     ];

@@ -17,6 +17,7 @@ export type ToSurface =
     | { type: "switching" }
     | { type: "options"; options: EditorOptions }
     | { type: "command"; name: CommandName }
+    | { type: "insert"; text: string }
     | { type: "focus" }
     | { type: "find"; query: string; replacement: string }
     | { type: "findStep"; step: FindStep }

@@ -18,3 +18,6 @@ export const useToday = () => useStore(useApp().stores.time, ({ today }) => toda
 
 /** Right to the minute. */
 export const useNow = () => useStore(useApp().stores.time, ({ now }) => now);
+
+export const useIsSprinting = (projectId: string) =>
+    useStore(useApp().stores.sprint, ({ running }) => running?.projectId === projectId);

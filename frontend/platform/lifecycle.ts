@@ -12,7 +12,8 @@ const onState =
 /** A phone runs one copy of an app, and closes it without asking. */
 export const lifecycle: Lifecycle = {
     becomeOnlyWriter: async () => {},
-    holdClose: () => {},
+    holdClose: () => () => {},
+    holdBrowserBack: () => () => {},
     onForeground: onState((state) => state === "active"),
     // "inactive" too: iOS can kill an app from the switcher without ever sending it to the background.
     onBackground: onState((state) => state !== "active"),

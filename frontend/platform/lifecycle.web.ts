@@ -10,7 +10,6 @@ function listen(types: string[], listener: (event: Event) => void): () => void {
 }
 
 const isHidden = () => document.visibilityState === "hidden";
-const askFirst = (event: Event) => event.preventDefault();
 
 export const lifecycle: Lifecycle = {
     async becomeOnlyWriter(onWaiting) {
@@ -21,7 +20,24 @@ export const lifecycle: Lifecycle = {
         }).finally(() => clearTimeout(waiting));
         void navigator.storage.persist();
     },
-    holdClose: (hold) => window[hold ? "addEventListener" : "removeEventListener"]("beforeunload", askFirst),
+    holdClose: () => listen(["beforeunload"], (event) => event.preventDefault()),
+
+    holdBrowserBack(onBack) {
+        // Older browsers have no Navigation API.
+        const navigation: Navigation | undefined = window.navigation;
+        const release = () => navigation?.removeEventListener("navigate", hold);
+        function hold(event: NavigateEvent) {
+            if (event.navigationType !== "traverse" || !event.userInitiated || !event.cancelable) return;
+            event.preventDefault();
+            onBack(() => {
+                release();
+                navigation?.traverseTo(event.destination.key);
+            });
+        }
+        navigation?.addEventListener("navigate", hold);
+        return release;
+    },
+
     onForeground: (listener) => listen(["visibilitychange"], () => isHidden() || listener()),
     onBackground: (listener) =>
         listen(

@@ -22,8 +22,10 @@ export interface Lifecycle {
     becomeOnlyWriter(onWaiting: () => void): Promise<void>;
     onForeground: Subscribe;
     onBackground: Subscribe;
-    /** Has the system ask before closing the app, where it can. */
-    holdClose(hold: boolean): void;
+    /** Has a browser ask before closing the app. Gives a function that ends this. */
+    holdClose(): () => void;
+    /** Stops a browser's own Back, which goes around the navigator, and hands over a way to carry it out. */
+    holdBrowserBack: Subscribe<() => void>;
 }
 
 export interface Network {

@@ -4,7 +4,16 @@ import type { App } from "./openApp";
 const LAUNCH_GRACE_MS = 400;
 
 /** Has the app answer the clock, the network and coming and going. Gives a function that stops it. */
-export function keepCurrent({ adapters, stores, calendar, library, desk, backups, planReminders }: App): () => void {
+export function keepCurrent({
+    adapters,
+    stores,
+    calendar,
+    library,
+    desk,
+    sprinter,
+    backups,
+    planReminders,
+}: App): () => void {
     const { clock, lifecycle, network } = adapters;
 
     function readClock() {
@@ -19,18 +28,21 @@ export function keepCurrent({ adapters, stores, calendar, library, desk, backups
         await Promise.all([planReminders(), backups?.runPending()]);
     }
 
+    let allowClose = () => {};
     const launch = setTimeout(catchUp, LAUNCH_GRACE_MS);
     const stops = [
         () => clearTimeout(launch),
+        sprinter.watch(),
         lifecycle.onForeground(catchUp),
         lifecycle.onBackground(() => desk.putAway()),
         library.onChange(planReminders),
         clock.onMinute(readClock),
         clock.onMinute(() => backups?.runPending()),
         network.onReconnect(() => backups?.runPending()),
-        stores.desk.subscribe(
-            ({ hasUnsaved }, before) => hasUnsaved !== before.hasUnsaved && lifecycle.holdClose(hasUnsaved)
-        ),
+        stores.desk.subscribe(({ hasUnsaved }, before) => {
+            if (hasUnsaved && !before.hasUnsaved) allowClose = lifecycle.holdClose();
+            if (!hasUnsaved) allowClose();
+        }),
         stores.settings.subscribe(({ dayEndsAt }, before) => {
             if (dayEndsAt === before.dayEndsAt) return;
             readClock();

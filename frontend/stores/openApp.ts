@@ -34,7 +34,7 @@ export async function openApp(adapters: Adapters, settings: SettingsStore) {
         novels: createStore(() => ({ all: library.novels() })),
         time: createStore(() => ({ now: calendar.now(), today: calendar.today() })),
         desk: createStore(() => IDLE_DESK),
-        sprint: createStore<SprintState>(() => ({ running: null, finished: null })),
+        sprint: await openKeptStore<SprintState>(keyValue, "inkpace.sprint", { running: null, finished: null }),
         search: createStore<SearchState>(() => ({ query: "", jump: null })),
         picked: createStore<{ id: string; files: PickedFile[] }>(() => ({ id: "", files: [] })),
         backup: await openKeptStore(keyValue, "inkpace.backup", NEVER_BACKED_UP),

@@ -1,4 +1,6 @@
+import { inviteCode, progressCode } from "@inkpace/shared/contestCode";
 import { seededProse } from "../../dev/samples/prose";
+import { FRIEND } from "../support/novels";
 import { expect, test } from "./fixtures";
 
 const linkIn = (message) => message.split("\n").at(-1);
@@ -52,4 +54,29 @@ test("two browsers run a contest by passing only the shared messages", async ({ 
 
     await other.tap("Remove Lark", "Remove");
     await expect(other.shown("standing")).toHaveCount(0);
+});
+
+test("a friend's progress starts a novel where there is none, and asks where there are several", async ({
+    writer,
+    page,
+    site,
+}) => {
+    const open = (friend) => page.goto(`${site.url}/contest?code=${progressCode(friend)}`);
+    await open(FRIEND);
+    await writer.tap("A new one, with the same goal");
+    await writer.fill({ "Working title": "Winter Post" });
+    await writer.tap("Save");
+    await expect(writer.shown("standing")).toContainText(["Night owl", "You"]);
+
+    await writer.tap("Back");
+    await writer.create();
+    await open({ ...FRIEND, id: "lark", name: "Lark" });
+    await writer.tap("Harbor Lights");
+    await expect(writer.shown("standing")).toContainText(["Lark", "You"]);
+});
+
+test("an invitation that has run out says so at once", async ({ writer }) => {
+    await writer.returnAt("2027-12-05T09:00");
+    await writer.pasteMessage(`inkpace://contest?code=${inviteCode(FRIEND)}`);
+    await writer.sees("Deadline must be today or later.");
 });

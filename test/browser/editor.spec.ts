@@ -138,3 +138,12 @@ test("a chapter over 200,000 words suggests a split, which changes no figure", a
     await writer.fromBar("Back");
     await writer.seesFigures({ "total-words": "200,002", "words-today": "0" });
 });
+
+test("each paragraph runs the way its first letter does", async ({ writer, page }) => {
+    await writer.write();
+    await writer.paste("Fog שלום.\n“كان البحر هادئا!”\n");
+    await page.keyboard.insertText("שלום.");
+    const directions = () =>
+        page.locator(".cm-line").evaluateAll((lines) => lines.map((line) => getComputedStyle(line).direction));
+    await expect.poll(directions).toEqual(["ltr", "rtl", "rtl"]);
+});

@@ -130,3 +130,12 @@ test("a wide window without touch counts as having a keyboard", async ({ writer,
     await page.setViewportSize({ width: 1100, height: 700 });
     await expect(writer.button("Em dash")).toBeHidden();
 });
+
+test("two quick shortcuts move two chapters", async ({ writer }) => {
+    await writer.fromBar("Back", "Add chapter", "Add chapter");
+    await writer.write(/^Chapter 3, /);
+    await writer.editor.evaluate((editor) => {
+        for (const key of "[[") editor.dispatchEvent(new KeyboardEvent("keydown", { key, ctrlKey: true }));
+    });
+    await writer.sees("Chapter 1");
+});

@@ -78,3 +78,28 @@ test("the form warns that a lower target spends milestones, and that a browser h
     await writer.sees("A browser can’t schedule reminders");
     await expect(page.getByRole("switch", { name: "Daily reminder" })).not.toBeChecked();
 });
+
+test("the sheet steps aside for a writer who types on, and waits for the find bar and other sheets", async ({
+    writer,
+    page,
+}) => {
+    const [start, sheet] = [seededProse(260), writer.shown("milestone-sheet")];
+    await writer.write();
+    await writer.paste(start);
+    await writer.button("Close").hover();
+    await writer.type(" and then she left");
+    await writer.press("Mod+f");
+    await writer.hasFile("01 - Chapter 1.txt", `${start} and then she left`);
+    await expect(writer.field("Find")).toBeFocused();
+    await writer.tap("Done", "Close");
+
+    await expect(writer.editor).toBeFocused();
+    await page.keyboard.insertText(` ${start}`);
+    await writer.fromBar("Menu");
+    await writer.hasFile("project.txt", expect.stringContaining("50%"));
+    await writer.tap("Leave a note");
+    await expect(writer.field("What happens next?")).toBeFocused();
+    await expect(sheet).toBeHidden();
+    await writer.tap("Cancel");
+    await expect(sheet).toContainText("Halfway");
+});

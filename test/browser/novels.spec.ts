@@ -148,3 +148,38 @@ for (const { locale, typed, total, target, date } of [
         });
     });
 }
+
+test("a double tap on Delete does not confirm it", async ({ writer, page }) => {
+    await writer.create();
+    await writer.importFiles(THREE);
+    await writer.tap("More options for A");
+    await writer.button("Delete").hover();
+    await page.clock.pauseAt(new Date("2027-11-01T10:00:00-04:00"));
+    await writer.button("Delete").dispatchEvent("click");
+    await writer.sees("Delete “A”?");
+    await expect(writer.button("Delete")).toHaveCSS("pointer-events", "none");
+    await page.clock.resume();
+    await writer.tap("Delete");
+    await writer.hasFiles("01 - B.txt", "02 - C.txt");
+});
+
+test("typed text survives the browser's Back and a tap beside a sheet", async ({ writer, page }) => {
+    await writer.create();
+    await writer.tap("Leave a note");
+    await writer.fill({ "What happens next?": "The ferry is late" });
+    await page.mouse.click(200, 40);
+    await writer.tap("Save note", "Settings");
+
+    for (const answer of ["Cancel", "Discard"]) {
+        await writer.fill({ "Working title": "Lantern Bay" });
+        const devTools = await page.context().newCDPSession(page);
+        const { entries, currentIndex } = await devTools.send("Page.getNavigationHistory");
+        await devTools.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+        await writer.sees("Leave without saving?");
+        await expect(page).toHaveURL(/settings$/);
+        await writer.tap(answer);
+    }
+    await writer.seesFigures({ "next-note": "Next: The ferry is late" });
+    await page.goBack();
+    await expect(writer.shown("project-card")).toContainText("Harbor Lights");
+});

@@ -33,7 +33,9 @@ test("one is scheduled for each day, today's goes once the goal is met, and all 
     expect(scheduled()[0].trigger.date).toEqual(new Date("2027-11-02T19:30"));
 
     await start();
-    await tap(/Harbor Lights/, "Settings", "Delete project", "Delete");
+    await tap(/Harbor Lights/, "Settings", "Delete project");
+    await after(() => {}, 500);
+    await tap("Delete");
     expect(scheduled()).toEqual([]);
 });
 

@@ -59,7 +59,11 @@ export function memoryPhone(stored = nothingStored()) {
                     setItem: async (key, value) => void stored.keys.set(key, value),
                     removeItem: async (key) => void stored.keys.delete(key),
                 },
-                lifecycle: { onForeground: foreground.subscribe, onBackground: background.subscribe, holdClose() {} },
+                lifecycle: {
+                    onForeground: foreground.subscribe,
+                    onBackground: background.subscribe,
+                    holdClose: () => () => {},
+                },
                 network: { isOnline: async () => phone.online, onReconnect: reconnect.subscribe },
                 notifications: {
                     permission: async () => phone.permission,

@@ -14,7 +14,7 @@ import { WorkingOn } from "../ui/Working";
 export function ConnectSheet({ backups, onClose }: { backups: Backups; onClose(): void }) {
     const [failure, setFailure] = useState<string>();
     const task = useTask(setFailure);
-    const { control, handleSubmit } = useForm({
+    const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(cloudLoginSchema),
         defaultValues: { address: "", username: "", password: "" },
     });
@@ -29,7 +29,7 @@ export function ConnectSheet({ backups, onClose }: { backups: Backups; onClose()
     const asTyped = { autoCapitalize: "none", autoCorrect: false, onSubmitEditing: () => connect() } as const;
 
     return (
-        <Sheet title="Connect your storage" closeLabel="Cancel" onClose={onClose}>
+        <Sheet title="Connect your storage" closeLabel="Cancel" hasTypedText={formState.isDirty} onClose={onClose}>
             <TextField {...address} {...asTyped} label="Address" inputMode="url" placeholder="cloud.example.org" />
             <TextField {...username} {...asTyped} label="User name" autoComplete="username" />
             <TextField

@@ -12,8 +12,13 @@ export function Outlook({ novel, progress }: { novel: Novel; progress: Progress 
     const format = useFormat();
     const [isChoosing, setChoosing] = useState(false);
     const finish = projectedFinish(novel, today);
+    const isOnNewPlan =
+        progress.status === "Behind" && novel.project.replannedOn && !shouldSuggestWayBack(novel, today);
     const lines = [
-        finish && `At this week’s pace you finish ${finish === today ? "today" : `on ${format.day(finish, today)}`}`,
+        isOnNewPlan
+            ? "On your new plan, meeting each day’s goal gets you there on time"
+            : finish &&
+              `At this week’s pace you finish ${finish === today ? "today" : `on ${format.day(finish, today)}`}`,
         progress.bestStreak > progress.streak && `Best streak ${format.days(progress.bestStreak)}`,
     ].filter(Boolean);
 

@@ -51,7 +51,11 @@ export function ProgressRings({ targetWords, progress }: { targetWords: number; 
                                     </Type>{" "}
                                 </>
                             )}
-                            {resting ? "today, a rest day" : "today"}
+                            {resting
+                                ? "today, a rest day"
+                                : progress.startsIn > 0
+                                  ? "today, if you start early"
+                                  : "today"}
                         </Type>
                     </Line>
                     {goalMet && todayGoal > 0 && (

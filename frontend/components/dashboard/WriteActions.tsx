@@ -2,7 +2,7 @@ import type { Novel } from "@inkpace/shared/model";
 import { router } from "expo-router";
 import { useState } from "react";
 import { pageOf } from "@/hooks/routes";
-import { useApp } from "@/hooks/useApp";
+import { useApp, useIsSprinting } from "@/hooks/useApp";
 import { useTask } from "@/hooks/useTask";
 import { Button } from "../inputs/Button";
 import { SprintSheet } from "../sprints/SprintSheet";
@@ -12,7 +12,8 @@ import { NoteSheet } from "./NoteSheet";
 
 export function WriteActions({ novel }: { novel: Novel }) {
     const { project, chapters } = novel;
-    const { library } = useApp();
+    const { library, sprinter } = useApp();
+    const isSprinting = useIsSprinting(project.id);
     const task = useTask();
     const [sheet, setSheet] = useState<"sprint" | "note" | null>(null);
 
@@ -35,7 +36,11 @@ export function WriteActions({ novel }: { novel: Novel }) {
             )}
             <Button icon="feather" label="Write" onPress={write} />
             <Line spread wrap>
-                <Button kind="link" icon="clock" label="Sprint" onPress={() => setSheet("sprint")} />
+                {isSprinting ? (
+                    <Button kind="link" icon="stop-circle" label="Stop sprint" onPress={sprinter.stop} />
+                ) : (
+                    <Button kind="link" icon="clock" label="Sprint" onPress={() => setSheet("sprint")} />
+                )}
                 <Button
                     kind="link"
                     icon="bookmark"

@@ -1,10 +1,9 @@
 import type { Chapter, Novel } from "@inkpace/shared/model";
 import { router } from "expo-router";
 import { useState } from "react";
-import { useStore } from "zustand";
 import { COMMANDS, SHORTCUT_COMMANDS, type CommandName } from "@/editor/commands";
 import { pageOf } from "@/hooks/routes";
-import { useApp } from "@/hooks/useApp";
+import { useApp, useIsSprinting } from "@/hooks/useApp";
 import { RenameChapterSheet } from "../chapters/RenameChapterSheet";
 import { NoteSheet } from "../dashboard/NoteSheet";
 import { MenuSheet, type MenuItem } from "../modals/MenuSheet";
@@ -25,8 +24,8 @@ interface Props {
 /** The editor's menu, and the sheets it leads to. */
 export function EditorMenu({ novel, chapter, onCommand, onSplit, onClose }: Props) {
     const { id, projectId } = chapter;
-    const { sprinter, stores } = useApp();
-    const isSprinting = useStore(stores.sprint, ({ running }) => running !== null);
+    const { sprinter } = useApp();
+    const isSprinting = useIsSprinting(projectId);
     const [sheet, setSheet] = useState<NextSheet | null>(null);
 
     if (sheet === "sprint") return <SprintSheet novel={novel} onClose={onClose} />;

@@ -4,11 +4,10 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStore } from "zustand";
 import type { CommandName } from "@/editor/commands";
 import { EditorHost } from "@/editor/EditorHost";
 import { dashboardOf } from "@/hooks/routes";
-import { useApp, useSettings } from "@/hooks/useApp";
+import { useApp, useIsSprinting, useSettings } from "@/hooks/useApp";
 import { useChapterCommands } from "@/hooks/useChapterCommands";
 import { useDraft } from "@/hooks/useDraft";
 import { useEditorLink, useSurfaceEvents } from "@/hooks/useEditorLink";
@@ -34,7 +33,7 @@ export function EditorScreen({ novel, chapter }: { novel: Novel; chapter: Chapte
     const { paper } = usePalette();
     const { top, left, right, bottom } = useSafeAreaInsets();
     const isFocused = useIsFocused();
-    const isSprinting = useStore(stores.sprint, ({ running }) => running?.projectId === projectId);
+    const isSprinting = useIsSprinting(projectId);
     const [wordsAtOpening] = useState(stores.desk.getState().netWords);
     const [showsBar, setShowsBar] = useState(true);
     const [showsMenu, setShowsMenu] = useState(false);
@@ -112,7 +111,9 @@ export function EditorScreen({ novel, chapter }: { novel: Novel; chapter: Chapte
                         onClose={() => setShowsMenu(false)}
                     />
                 )}
-                {isFocused && !showsMenu && <Celebrations novel={novel} />}
+                {isFocused && !isFinding && (
+                    <Celebrations novel={novel} onTyped={(text) => link.send({ type: "insert", text })} />
+                )}
             </View>
         </KeyHandler>
     );

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { Novel, ProjectSettings } from "@inkpace/shared/model";
 import { projectFormSchema } from "@inkpace/shared/projectForm";
 import { router } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { dashboardOf } from "@/hooks/routes";
 import { useApp, useFormat, useToday } from "@/hooks/useApp";
@@ -39,6 +39,9 @@ export function ProjectForm({ initial, novel, onSaved }: Props) {
     const title = useField(form.control, "title");
     const { isDirty, isSubmitted, errors } = form.formState;
     const guard = useLeaveGuard(isDirty);
+    // An invitation can arrive after its deadline.
+    const { trigger } = form;
+    useEffect(() => void trigger("deadline"), [trigger]);
 
     const save = (settings: ProjectSettings) =>
         task.run("save this novel", async () => {
@@ -97,12 +100,12 @@ export function ProjectForm({ initial, novel, onSaved }: Props) {
                     }}
                 />
             )}
-            {guard.held && (
+            {guard.isAsking && (
                 <ConfirmSheet
                     title="Leave without saving?"
                     consequence="What you entered here will be dropped."
                     verb="Discard"
-                    onConfirm={guard.held.leave}
+                    onConfirm={guard.leave}
                     onClose={guard.stay}
                 />
             )}

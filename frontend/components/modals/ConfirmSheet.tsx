@@ -1,4 +1,6 @@
 import { useState } from "react";
+import { MOTION } from "@/constants/motion";
+import { useHasLasted } from "@/hooks/useHasLasted";
 import { useTask } from "@/hooks/useTask";
 import type { OnProgress } from "@/storage/inParallel";
 import { Button } from "../inputs/Button";
@@ -18,6 +20,8 @@ interface Props {
 export function ConfirmSheet({ title, consequence, verb, onConfirm, onClose }: Props) {
     const [failure, setFailure] = useState<string>();
     const task = useTask(setFailure);
+    // The button can come up under the second half of a double tap.
+    const pointerEvents = useHasLasted(MOTION.doubleTap) ? "auto" : "none";
     const confirm = () =>
         task.run(verb.toLowerCase(), async (onProgress) => {
             await onConfirm(onProgress);
@@ -28,7 +32,7 @@ export function ConfirmSheet({ title, consequence, verb, onConfirm, onClose }: P
             <Type>{consequence}</Type>
             <Message tone="danger">{failure}</Message>
             <WorkingOn activity={task.activity} label="Working" />
-            <Button kind="danger" label={verb} onPress={confirm} />
+            <Button kind="danger" label={verb} onPress={confirm} style={{ pointerEvents }} />
         </Sheet>
     );
 }

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { createContext, useEffect, type ReactNode } from "react";
-import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE, SPACE } from "@/constants/layout";
 import { MOTION } from "@/constants/motion";
@@ -20,11 +20,13 @@ interface Props extends SheetLayerProps {
     emblem?: ReactNode;
     /** Null when the content has its own way out. */
     closeLabel?: string | null;
+    /** Then a stray tap or swipe only puts the keyboard away. */
+    hasTypedText?: boolean;
     testID?: string;
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, emblem, closeLabel = "Close", testID, onClose, children }: Props) {
+export function Sheet({ title, emblem, closeLabel = "Close", hasTypedText, testID, onClose, children }: Props) {
     const { surface, scrim, switchOff } = usePalette();
     const { top, bottom } = useSafeAreaInsets();
     const marginHorizontal = Math.max(0, (useWindowDimensions().width - SIZE.column) / 2);
@@ -33,7 +35,11 @@ export function Sheet({ title, emblem, closeLabel = "Close", testID, onClose, ch
     return (
         <SheetLayer title={title} onClose={onClose}>
             <Appear aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}>
-                <Pressable tabIndex={-1} onPress={onClose} style={[flow.fill, styles.backdrop]} />
+                <Pressable
+                    tabIndex={-1}
+                    onPress={hasTypedText ? Keyboard.dismiss : onClose}
+                    style={[flow.fill, styles.backdrop]}
+                />
             </Appear>
             <BottomSheet
                 accessible={false}
@@ -44,7 +50,7 @@ export function Sheet({ title, emblem, closeLabel = "Close", testID, onClose, ch
                 // Otherwise a browser scrolls the sheet's frame toward a field that takes the focus on the way up.
                 detached={Platform.OS === "web"}
                 enableOverDrag={false}
-                enablePanDownToClose
+                enablePanDownToClose={!hasTypedText}
                 keyboardBlurBehavior="restore"
                 animationConfigs={{ duration: MOTION.fade }}
                 topInset={top + SPACE.xl}

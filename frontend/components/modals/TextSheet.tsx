@@ -37,7 +37,7 @@ export function TextSheet({ title, action, initial = "", field, Input = TextFiel
     }
 
     return (
-        <Sheet title={title} closeLabel="Cancel" onClose={onClose}>
+        <Sheet title={title} closeLabel="Cancel" hasTypedText={text !== initial} onClose={onClose}>
             <Input autoFocus {...field} value={text} error={error} onChange={change} onSubmitEditing={submit} />
             <Button label={action} onPress={submit} />
         </Sheet>

@@ -20,7 +20,9 @@ function outlook({ status, startsIn, resting, goalMet, todayGoal, netToday }: Pr
     if (status === "Complete" || status === "Deadline passed") return status;
     if (startsIn > 0) return `Starts in ${format.days(startsIn)}`;
     if (resting) return "Rest day";
-    return goalMet ? "Today’s goal met" : `${format.number(todayGoal - netToday)} to go today`;
+    return goalMet
+        ? "Today’s goal met"
+        : `${format.number(todayGoal - netToday)} to go today${netToday < 0 ? ", after cuts" : ""}`;
 }
 
 export function ProjectCard({ novel, onDelete }: { novel: Novel; onDelete(): void }) {

@@ -1,7 +1,7 @@
-import { useEffect, useState } from "react";
 import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
 import { MOTION } from "@/constants/motion";
+import { useHasLasted } from "@/hooks/useHasLasted";
 import { usePalette } from "@/hooks/usePalette";
 import type { Activity } from "@/hooks/useTask";
 import { Column, flow, Line } from "./Flow";
@@ -13,11 +13,7 @@ const PROGRESS_STEPS = 20;
 /** Shows work under way, by default only once it has lasted long enough to notice. */
 export function Working({ label, fraction, atOnce = false }: { label: string; fraction?: number; atOnce?: boolean }) {
     const { accent } = usePalette();
-    const [isSlow, setSlow] = useState(atOnce);
-    useEffect(() => {
-        const timer = setTimeout(() => setSlow(true), MOTION.beforeProgress);
-        return () => clearTimeout(timer);
-    }, []);
+    const isSlow = useHasLasted(atOnce ? 0 : MOTION.beforeProgress);
 
     if (!isSlow) return null;
     return (

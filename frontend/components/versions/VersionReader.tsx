@@ -1,6 +1,7 @@
 import type { Chapter } from "@inkpace/shared/model";
 import type { Version } from "@inkpace/shared/versions";
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import { useMemo } from "react";
 import { goBack } from "@/hooks/routes";
 import { useApp, useFormat } from "@/hooks/useApp";
@@ -19,10 +20,9 @@ interface Props {
     chapter: Chapter;
     version: Version;
     title: string;
-    onBack(): void;
 }
 
-export function VersionReader({ chapter, version, title, onBack }: Props) {
+export function VersionReader({ chapter, version, title }: Props) {
     const { library, desk } = useApp();
     const task = useTask();
     const query = useQuery({
@@ -37,7 +37,8 @@ export function VersionReader({ chapter, version, title, onBack }: Props) {
             await desk.saveOrRefuse();
             await library.restoreVersion(chapter, version);
             toast.say("Restored. Any text it replaced is kept as a version.");
-            goBack();
+            // Past the list too.
+            router.dismiss(2);
         });
 
     const subtitle = (
@@ -51,7 +52,7 @@ export function VersionReader({ chapter, version, title, onBack }: Props) {
         <ListScreen
             title={title}
             subtitle={subtitle}
-            back={onBack}
+            back={goBack}
             footer={<Button label="Restore this version" disabled={!text} onPress={restore} />}
             list={{
                 data: passages,

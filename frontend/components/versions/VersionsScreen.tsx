@@ -2,8 +2,8 @@ import { capitalize } from "@inkpace/shared/format";
 import type { Chapter, Novel } from "@inkpace/shared/model";
 import type { Version } from "@inkpace/shared/versions";
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
-import { goBack } from "@/hooks/routes";
+import { router, useLocalSearchParams } from "expo-router";
+import { goBack, pageOf } from "@/hooks/routes";
 import { useApp, useFormat, useNow } from "@/hooks/useApp";
 import { Icon } from "../ui/Icon";
 import { Loading } from "../ui/Loading";
@@ -16,17 +16,18 @@ export function VersionsScreen({ chapter }: { novel: Novel; chapter: Chapter }) 
     const { library, desk } = useApp();
     const format = useFormat();
     const now = useNow();
-    const [opened, setOpened] = useState<Version | null>(null);
+    const { version } = useLocalSearchParams();
     const versions = useQuery({
         queryKey: ["versions", chapter.id],
         queryFn: () => desk.save().then(() => library.listVersions(chapter)),
     });
     const titleOf = ({ keptAt }: Version) => capitalize(format.moment(new Date(keptAt), now));
 
-    if (opened)
-        return (
-            <VersionReader chapter={chapter} version={opened} title={titleOf(opened)} onBack={() => setOpened(null)} />
-        );
+    const opened = versions.data?.find(({ fileName }) => fileName === version);
+    const open = ({ fileName }: Version) =>
+        router.push(pageOf(chapter.projectId, "versions", { chapter: chapter.id, version: fileName }));
+
+    if (opened) return <VersionReader chapter={chapter} version={opened} title={titleOf(opened)} />;
     return (
         <ListScreen
             title="Earlier versions"
@@ -41,7 +42,7 @@ export function VersionsScreen({ chapter }: { novel: Novel; chapter: Chapter }) 
                         title={titleOf(item)}
                         caption={format.words(item.wordCount)}
                         trailing={<Icon small name="chevron-right" tone="muted" />}
-                        onPress={() => setOpened(item)}
+                        onPress={() => open(item)}
                     />
                 ),
             }}>

@@ -3,16 +3,19 @@ import type { Extension } from "@codemirror/state";
 import { keymap, type EditorView } from "@codemirror/view";
 import { COMMANDS, SHORTCUT_COMMANDS, type CommandName } from "../commands";
 
+export function insert(view: EditorView, text: string): void {
+    view.dispatch(view.state.replaceSelection(text), {
+        userEvent: "input.type",
+        scrollIntoView: true,
+        annotations: isolateHistory.of("full"),
+    });
+}
+
 /** Runs the commands that act on the text. False for those that are the app's. */
 export function runCommand(view: EditorView, name: CommandName): boolean {
     const { inserts } = COMMANDS[name];
-    if (inserts) {
-        view.dispatch(view.state.replaceSelection(inserts), {
-            userEvent: "input.type",
-            scrollIntoView: true,
-            annotations: isolateHistory.of("full"),
-        });
-    } else if (name === "undo") undo(view);
+    if (inserts) insert(view, inserts);
+    else if (name === "undo") undo(view);
     else if (name === "redo") redo(view);
     else if (name === "hideKeyboard") view.contentDOM.blur();
     else return false;

@@ -4,9 +4,10 @@ import { Compartment, EditorState, type Extension, type Transaction } from "@cod
 import { EditorView } from "@codemirror/view";
 import { normalizeText } from "@inkpace/shared/plainText";
 import type { FromSurface, ToSurface } from "../messages";
+import { paragraphDirection } from "./direction";
 import { countMatches, FIND_STEPS, finding, setFind } from "./find";
 import { lockedUntil, touchesLockedText } from "./forwardOnly";
-import { keys, runCommand } from "./keys";
+import { insert, keys, runCommand } from "./keys";
 import { look } from "./look";
 import { startSwitch, takeTypeAhead, typeAhead } from "./typeAhead";
 import { wordDifference } from "./wordDifference";
@@ -26,6 +27,7 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
         finding,
         typeAhead,
         keys((name) => emit({ type: "shortcut", name })),
+        paragraphDirection,
         EditorView.lineWrapping,
         EditorState.tabSize.of(7),
         EditorView.clipboardInputFilter.of(normalizeText),
@@ -94,11 +96,7 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
         );
         // It is shown only once it has a chapter, so that nothing can be typed into nowhere.
         if (!view.dom.isConnected) parent.append(view.dom);
-        if (typedAhead)
-            view.dispatch({
-                changes: { from: head, insert: typedAhead },
-                selection: { anchor: head + typedAhead.length },
-            });
+        if (typedAhead) insert(view, typedAhead);
         view.dispatch({ effects: EditorView.scrollIntoView(head, { y: "center" }) });
         view.focus();
     }
@@ -114,6 +112,8 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
                 return view.dispatch({ effects: adjustable.reconfigure(adjustments) });
             case "command":
                 return void runCommand(view, message.name);
+            case "insert":
+                return insert(view, message.text);
             case "focus":
                 return view.focus();
             case "find":
