@@ -3,15 +3,31 @@ import { expect, test } from "./fixtures";
 
 const THREE = { "A.txt": "Anchor.", "B.txt": "Buoy bell.", "C.txt": "Cove at dusk." };
 
-async function drag(page, locator, by) {
-    await locator.hover();
+/** Presses the first chapter's handle until its row lifts, which it can't while the list is still being measured. */
+async function liftFirstChapter({ page, shown }) {
+    await expect(async () => {
+        await page.mouse.up();
+        await shown("drag-handle").first().hover();
+        await page.mouse.down();
+        await expect(page.locator('[style*="scale(1.02)"]')).toBeVisible({ timeout: 3000 });
+    }).toPass();
+}
+
+/** Moves a held mouse from the middle of an element, a little each frame, and lets go. */
+async function dragFrom(locator, by) {
+    const page = locator.page();
     const { x, y, width, height } = await locator.boundingBox();
-    await page.mouse.down();
     for (let step = 1; step <= 20; step++) {
-        await page.mouse.move(x + width / 2 + ((by.x ?? 0) * step) / 20, y + height / 2 + ((by.y ?? 0) * step) / 20);
+        await page.mouse.move(x + width / 2 + (by.x * step) / 20, y + height / 2 + (by.y * step) / 20);
         await page.evaluate(() => new Promise(requestAnimationFrame));
     }
     await page.mouse.up();
+}
+
+async function swipeLeft(card) {
+    await card.hover();
+    await card.page().mouse.down();
+    await dragFrom(card, { x: -140, y: 0 });
 }
 
 test("the form shows the pace as the writer picks, and says what is wrong beside each field", async ({ writer }) => {
@@ -62,7 +78,8 @@ test("chapters are added, renamed and moved, by drag or by menu, and their files
     await writer.create();
     await writer.importFiles(THREE);
     await writer.button("Import text").scrollIntoViewIfNeeded();
-    await drag(page, writer.shown("drag-handle").first(), { y: 110 });
+    await liftFirstChapter(writer);
+    await dragFrom(writer.shown("drag-handle").first(), { x: 0, y: 110 });
     await writer.hasFiles("01 - B.txt", "02 - C.txt", "03 - A.txt");
 
     await writer.tap("More options for C", "Move up", "Add chapter", "More options for A", "Rename");
@@ -85,8 +102,7 @@ test("a long list shows all its chapters on request, and scrolls under a drag", 
     await writer.tap("Show all 60 chapters");
     await expect(writer.shown("chapter-row")).toHaveCount(60);
 
-    await writer.shown("drag-handle").first().hover();
-    await page.mouse.down();
+    await liftFirstChapter(writer);
     await page.mouse.move(30, 835, { steps: 20 });
     await expect(writer.button("More options for Part 30")).toBeInViewport();
     await page.mouse.up();
@@ -106,12 +122,12 @@ test("a swipe deletes a novel only after asking", async ({ writer, page }) => {
     await writer.writeAndLeave("Fog.");
     await writer.writeAndLeave(" More.");
     await writer.tap("Back");
-    await drag(page, writer.shown("project-card"), { x: -140 });
+    await swipeLeft(writer.shown("project-card"));
     await writer.tap("Delete", "Cancel");
     await writer.hasFiles("01 - Chapter 1.txt");
     await expect(writer.button("Delete")).toBeHidden();
 
-    await drag(page, writer.shown("project-card"), { x: -140 });
+    await swipeLeft(writer.shown("project-card"));
     await writer.tap("Delete", "Delete");
     await writer.sees("Start your novel");
     expect([await writer.disk.list("Documents"), await writer.disk.list("Private/novels")]).toEqual([[], []]);
