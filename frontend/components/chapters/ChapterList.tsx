@@ -1,3 +1,4 @@
+import { Portal } from "@gorhom/portal";
 import type { Chapter, Novel } from "@inkpace/shared/model";
 import { useIsFocused } from "expo-router";
 import { useCallback, useDeferredValue, useMemo, useReducer, useState } from "react";
@@ -8,6 +9,7 @@ import { SIZE } from "@/constants/layout";
 import { useApp, useFormat } from "@/hooks/useApp";
 import { useGrowingCount } from "@/hooks/useGrowingCount";
 import { useTask } from "@/hooks/useTask";
+import type { Place } from "@/services/library/chapters";
 import { toast } from "@/stores/toast";
 import { Button } from "../inputs/Button";
 import { Section } from "../ui/Section";
@@ -17,7 +19,9 @@ import { ChapterRow } from "./ChapterRow";
 import { ChapterSheets } from "./ChapterSheets";
 
 const SHOWN_AT_FIRST = 40;
-const DRAWN_AT_ONCE = 6;
+const DRAWN_AT_ONCE = 4;
+
+const idOf = ({ id }: Chapter) => id;
 
 export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: AnimatedRef<Animated.ScrollView> }) {
     const { project, chapters } = novel;
@@ -33,8 +37,10 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
         redraw();
     });
 
-    const move = (chapter: Chapter, position: number) =>
-        task.runEach("move that chapter", (onProgress) => library.moveChapter(chapter, position, onProgress));
+    const move = (id: string, place: Place) =>
+        task.runEach("move that chapter", (onProgress) =>
+            library.moveChapter({ projectId: project.id, id }, place, onProgress)
+        );
 
     const add = () =>
         task.runEach("add a chapter", async () => {
@@ -52,13 +58,16 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
 
     return (
         <Section title="Chapters" aside={<Button kind="link" icon="plus" label="Add chapter" onPress={add} />}>
-            <WorkingOn activity={task.activity} label="Renumbering chapters" />
+            <Portal>
+                <WorkingOn floats activity={task.activity} label="Renumbering chapters" />
+            </Portal>
             {chapters.length === 0 ? (
                 <Type tone="muted">Your first chapter begins when you do.</Type>
             ) : (
                 <Sortable.Grid
                     key={attempt}
                     data={shown}
+                    keyExtractor={idOf}
                     renderItem={renderItem}
                     columns={1}
                     customHandle
@@ -73,10 +82,7 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
                     overDrag="vertical"
                     itemEntering={null}
                     itemExiting={null}
-                    onDragEnd={({ fromIndex, toIndex }) => {
-                        const chapter = shown[fromIndex];
-                        if (chapter && toIndex !== fromIndex) void move(chapter, toIndex + 1);
-                    }}
+                    onDragEnd={({ key, fromIndex, toIndex }) => void (toIndex !== fromIndex && move(key, toIndex + 1))}
                 />
             )}
             {wanted < chapters.length && (
@@ -90,7 +96,7 @@ export function ChapterList({ novel, scrollRef }: { novel: Novel; scrollRef: Ani
                 <ChapterSheets
                     chapter={chosen}
                     count={chapters.length}
-                    onMove={(position) => move(chosen, position)}
+                    onMove={(place) => move(chosen.id, place)}
                     onClose={() => setChosen(null)}
                 />
             )}

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { pageOf } from "@/hooks/routes";
 import { useApp, useFormat } from "@/hooks/useApp";
+import type { Place } from "@/services/library/chapters";
 import { ConfirmSheet } from "../modals/ConfirmSheet";
 import { MenuSheet, type MenuItem } from "../modals/MenuSheet";
 import { MoveChapterSheet } from "./MoveChapterSheet";
@@ -11,7 +12,7 @@ import { RenameChapterSheet } from "./RenameChapterSheet";
 interface Props {
     chapter: Chapter;
     count: number;
-    onMove(position: number): void;
+    onMove(place: Place): void;
     onClose(): void;
 }
 
@@ -39,8 +40,8 @@ export function ChapterSheets({ chapter, count, onMove, onClose }: Props) {
 
     const items: MenuItem[] = [
         { icon: "edit-3", title: "Rename", leadsOn: true, onPress: () => setSheet("rename") },
-        { icon: "arrow-up", title: "Move up", disabled: position === 1, onPress: () => onMove(position - 1) },
-        { icon: "arrow-down", title: "Move down", disabled: position === count, onPress: () => onMove(position + 1) },
+        { icon: "arrow-up", title: "Move up", disabled: position === 1, onPress: () => onMove("up") },
+        { icon: "arrow-down", title: "Move down", disabled: position === count, onPress: () => onMove("down") },
         {
             icon: "corner-down-right",
             title: "Move to…",

@@ -12,7 +12,7 @@ import { Type } from "../ui/Type";
 import { createScale, type Scale } from "./geometry";
 
 /** "Today" is left out where it would run into the first or last date. */
-const LABEL_ROOM = 0.25;
+const LABEL_ROOM = 110;
 
 interface Props {
     goal: Goal;
@@ -55,13 +55,13 @@ export function ChartFrame({ goal, summary, mostWords, ideal, whileEmpty, childr
                 )}
             </View>
             <Line spread>
-                <Type {...label}>{format.day(goal.startDate, goal.startDate)}</Type>
-                {todayAt > LABEL_ROOM && todayAt < 1 - LABEL_ROOM && (
+                <Type {...label}>{format.day(goal.startDate, goal.deadline)}</Type>
+                {Math.min(todayAt, 1 - todayAt) * width > LABEL_ROOM && (
                     <Type {...label} centered style={[styles.today, { left: `${todayAt * 100}%` }]}>
                         Today
                     </Type>
                 )}
-                <Type {...label}>{format.day(goal.deadline, goal.deadline)}</Type>
+                <Type {...label}>{format.day(goal.deadline, goal.startDate)}</Type>
             </Line>
             <Line gap="s">
                 <Svg width={SIZE.icon} height={SIZE.hairline}>

@@ -9,7 +9,7 @@ const { outputFiles } = await build({
     bundle: true,
     minify: true,
     write: false,
-    target: ["safari16", "chrome90"],
+    target: ["safari16", "chrome98"],
 });
 const script = outputFiles[0].text;
 const scriptHash = createHash("sha256").update(script).digest("base64");

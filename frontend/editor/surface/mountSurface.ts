@@ -1,6 +1,6 @@
 import { history } from "@codemirror/commands";
 import { searchPanelOpen } from "@codemirror/search";
-import { Compartment, EditorState, type Extension, type Transaction } from "@codemirror/state";
+import { Compartment, EditorState, Text, type Extension, type Transaction } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
 import { normalizeText } from "@inkpace/shared/plainText";
 import type { FromSurface, ToSurface } from "../messages";
@@ -89,7 +89,8 @@ export function mountSurface(parent: HTMLElement, emit: (event: FromSurface) => 
         // A new state has a new history, so undo never reaches into another chapter.
         view.setState(
             EditorState.create({
-                doc: message.text,
+                // Copied, since the browser's own undo stack holds on to lines, and a mere slice keeps its whole chapter.
+                doc: Text.of(structuredClone(message.text.split("\n"))),
                 selection: { anchor, head },
                 extensions: [fixed, adjustable.of(adjustments)],
             })

@@ -6,6 +6,9 @@ import type { OnProgress } from "@/storage/inParallel";
 import { readChapterFile, withChapter } from "./outsideChanges";
 import { chapterIn, replacing, type Shelf } from "./shelf";
 
+/** A position from 1, or a step from wherever the chapter is when its turn comes. */
+export type Place = number | "up" | "down";
+
 const LONGEST_WORD = 40;
 
 /** The nearest place to the caret that cuts no word, with the break between the halves left on the first. */
@@ -57,8 +60,9 @@ export function chapterActions(shelf: Shelf) {
                 });
             }),
 
-        moveChapter: (key: ChapterKey, position: number, onProgress?: OnProgress) =>
+        moveChapter: (key: ChapterKey, place: Place, onProgress?: OnProgress) =>
             withChapter(shelf, key, (novel, chapter) => {
+                const position = typeof place === "number" ? place : chapter.position + (place === "up" ? -1 : 1);
                 const chapters = [...replacing(novel, chapter).chapters];
                 chapters.splice(Math.max(0, position - 1), 0, chapter);
                 return shelf.commit({ novel: { ...novel, chapters }, onProgress });
