@@ -64,7 +64,9 @@ test("the caret stays clear of the bar and the key row, also when a keyboard tak
 });
 
 test("settings apply at once and outlast a restart", async ({ writer, page }) => {
-    await writer.importFiles({ "Fog.txt": seededProse(900) });
+    const caretIsInTheMiddle = () =>
+        expect.poll(async () => Math.abs((await caretBox(page)).top - 844 / 2)).toBeLessThan(40);
+    await writer.importFiles({ "Fog.txt": seededProse(600) });
     await writer.write();
     await writer.fromBar("Menu", "App settings", "Increase font size", "Increase font size");
     await expect(writer.shown("font-sample")).toHaveCSS("font-size", "20px");
@@ -80,8 +82,11 @@ test("settings apply at once and outlast a restart", async ({ writer, page }) =>
         await expect(writer.button("Em dash")).toBeHidden();
         await expect(page.locator(".cm-line").last()).toHaveCSS("color", "rgb(222, 218, 232)");
         await expect(page.locator(".cm-line").nth(-2)).toHaveCSS("color", "rgb(128, 124, 144)");
-        await expect.poll(async () => Math.abs((await caretBox(page)).top - 844 / 2)).toBeLessThan(40);
+        await caretIsInTheMiddle();
     }
+    await writer.paste(`\n${seededProse(300)}`);
+    await writer.sees(seededProse(300).slice(-40));
+    await caretIsInTheMiddle();
 });
 
 test.describe(() => {

@@ -1,4 +1,4 @@
-import { EditorState, type Extension } from "@codemirror/state";
+import type { Extension } from "@codemirror/state";
 import { EditorView, highlightActiveLine } from "@codemirror/view";
 import { PALETTES } from "@/constants/colors";
 import { EDITOR, SPACE } from "@/constants/layout";
@@ -6,11 +6,12 @@ import { FONTS } from "@/constants/type";
 import type { EditorOptions } from "../messages";
 
 /** Keeps the caret's line in the middle as it is typed on or moved to by key. A tap moves nothing. */
-const typewriterScrolling = EditorState.transactionExtender.of((transaction) =>
-    transaction.docChanged || (transaction.scrollIntoView && !transaction.isUserEvent("select.pointer"))
-        ? { effects: EditorView.scrollIntoView(transaction.newSelection.main.head, { y: "center" }) }
-        : null
-);
+const typewriterScrolling = EditorView.updateListener.of(({ docChanged, transactions, state, view }) => {
+    const wasMoved = transactions.some((one) => one.scrollIntoView && !one.isUserEvent("select.pointer"));
+    // Not part of the edit itself, where the place to scroll to is cut to the text's old length.
+    if (docChanged || wasMoved)
+        view.dispatch({ effects: EditorView.scrollIntoView(state.selection.main.head, { y: "center" }) });
+});
 
 export function look({ fontSize, dark, typewriter, focusMode }: EditorOptions): Extension {
     const colors = PALETTES[dark ? "dark" : "light"];
