@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { isChapterFileName, MANIFEST_NAME, nameKey } from "./names";
+import { utf8Length } from "./plainText";
 
 export const MAX_FILES = 5000;
 /** A 20 MB import can triple on its way to UTF-8. */
@@ -12,15 +13,6 @@ export const BATCH_BYTES = 512 * 1024;
 export const BATCH_TEXTS = 64;
 /** The server reads these from storage all at once. */
 export const READ_PIECES = 16;
-
-export function utf8Length(text: string): number {
-    let bytes = text.length;
-    for (let index = 0; index < text.length; index++) {
-        const unit = text.charCodeAt(index);
-        if (unit >= 0x80) bytes += unit < 0x800 || (unit >= 0xd800 && unit <= 0xdfff) ? 1 : 2;
-    }
-    return bytes;
-}
 
 /** One visible step of a path, so it cannot lead out of its folder. */
 export const folderNameSchema = z

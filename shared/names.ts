@@ -1,4 +1,4 @@
-import { firstCharacters, oneLine } from "./plainText";
+import { firstCharacters, oneLine, utf8Length } from "./plainText";
 
 export const MAX_TITLE_LENGTH = 120;
 export const MANIFEST_NAME = "project.txt";
@@ -10,11 +10,6 @@ export const cleanTitle = (typed: string): string => oneLine(typed).replace(/[/\
 /** A title that the app makes itself, cut to fit. */
 export function fitTitle(text: string, ending = ""): string {
     return (firstCharacters(cleanTitle(text), MAX_TITLE_LENGTH - ending.length).trimEnd() || "Untitled") + ending;
-}
-
-function utf8Length(character: string): number {
-    const codePoint = character.codePointAt(0) ?? 0;
-    return 1 + [0x80, 0x800, 0x10000].filter((limit) => codePoint >= limit).length;
 }
 
 /** The part of a file name that comes from a title, safe on every file system. */

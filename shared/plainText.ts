@@ -13,3 +13,12 @@ export const oneLine = (text: string): string => text.replace(/[\p{Cc}\p{Zl}\p{Z
 export const characterCount = (text: string): number => Array.from(text).length;
 
 export const firstCharacters = (text: string, count: number): string => Array.from(text).slice(0, count).join("");
+
+export function utf8Length(text: string): number {
+    let bytes = text.length;
+    for (let index = 0; index < text.length; index++) {
+        const unit = text.charCodeAt(index);
+        if (unit >= 0x80) bytes += unit < 0x800 || (unit >= 0xd800 && unit <= 0xdfff) ? 1 : 2;
+    }
+    return bytes;
+}

@@ -1,9 +1,10 @@
 import { checkedFiles, checkedLogin, failure } from "@/api/failures";
-import { TIMEOUT_MS, type KeyValue } from "@/api/options";
+import { TIMEOUT_MS } from "@/api/options";
 import type { BackupService, CloudLogin } from "@/services/backup/BackupService";
 import { compareNaturally, MANIFEST_NAME } from "@inkpace/shared/names";
 import { accountLabelOf } from "@inkpace/shared/backupLogin";
 import type { TextFile } from "@inkpace/shared/model";
+import type { KeyValueStore } from "@/services/adapters";
 
 export const BACKUP_MODES = ["ok", "offline", "slow", "refused", "error"] as const;
 export type BackupMode = (typeof BACKUP_MODES)[number];
@@ -24,7 +25,7 @@ export interface FakeBackupOptions {
     /** How long the `slow` mode takes to fail. */
     timeoutMs?: number;
     /** Keeps the connection, though not the files, across a reload. */
-    keyValue?: KeyValue;
+    keyValue?: KeyValueStore;
 }
 
 function signIn(typed: CloudLogin): string {

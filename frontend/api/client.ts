@@ -1,5 +1,6 @@
 import { PROBLEM_CODES } from "@inkpace/shared/backupProblems";
 import axios, { type AxiosResponse } from "axios";
+import { sleep } from "@/services/sleep";
 import { failure } from "./failures";
 import type { components, paths } from "./generated/types";
 
@@ -16,8 +17,6 @@ export type Call = <M extends Method, P extends PathWith<M>>(
     path: P,
     ...body: BodyOf<paths[P][M]>
 ) => Promise<AnswerOf<paths[P][M]>>;
-
-const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Undefined for anything the backend would not send, such as a hotel's sign-in page. */
 function contentOf({ headers, data }: AxiosResponse<ArrayBuffer>): unknown {

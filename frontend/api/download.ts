@@ -1,12 +1,13 @@
-import { BATCH_BYTES, folderProblem, READ_PIECES, utf8Length } from "@inkpace/shared/backupFiles";
+import { BATCH_BYTES, folderProblem, READ_PIECES } from "@inkpace/shared/backupFiles";
 import { MANIFEST_NAME } from "@inkpace/shared/names";
 import { cloudText } from "@inkpace/shared/backupText";
 import type { TextFile } from "@inkpace/shared/model";
+import { utf8Length } from "@inkpace/shared/plainText";
+import type { Sha256 } from "@/storage/FileStore";
 import { BackupError, type CloudFolder } from "../services/backup/BackupService";
 import { inBatches, totalSize } from "./batches";
 import type { Call } from "./client";
 import { failure, isFailure } from "./failures";
-import type { Sha256 } from "./options";
 
 const ATTEMPTS = 3;
 /** They share the link, and each must still finish inside the timeout. */

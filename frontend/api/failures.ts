@@ -1,6 +1,7 @@
-import { folderProblem, utf8Length } from "@inkpace/shared/backupFiles";
+import { folderProblem } from "@inkpace/shared/backupFiles";
 import { cloudLoginSchema } from "@inkpace/shared/backupLogin";
 import { PROBLEM_MESSAGES, type ProblemCode } from "@inkpace/shared/backupProblems";
+import { utf8Length } from "@inkpace/shared/plainText";
 import { BackupError, type BackupFile, type CloudLogin } from "../services/backup/BackupService";
 
 const OWN_KINDS = ["offline", "timeout", "refused", "wrongPassword", "unreachable", "notWebDav", "badAddress"] as const;

@@ -1,19 +1,12 @@
+import type { KeyValueStore } from "@/services/adapters";
+import type { Sha256 } from "@/storage/FileStore";
+
 export const TIMEOUT_MS = 20_000;
-
-/** The part of AsyncStorage that backup needs. */
-export interface KeyValue {
-    getItem(key: string): Promise<string | null>;
-    setItem(key: string, value: string): Promise<unknown>;
-    removeItem(key: string): Promise<unknown>;
-}
-
-/** SHA-256 of the text as UTF-8, in hex. */
-export type Sha256 = (text: string) => Promise<string>;
 
 export interface HttpBackupOptions {
     baseUrl: string;
     /** Holds the device token and nothing else. */
-    keyValue: KeyValue;
+    keyValue: KeyValueStore;
     sha256: Sha256;
     /** For each request; a backup or a restore makes as many as it needs. */
     timeoutMs?: number;

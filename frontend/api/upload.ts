@@ -1,8 +1,9 @@
-import { BATCH_BYTES, BATCH_TEXTS, utf8Length } from "@inkpace/shared/backupFiles";
+import { BATCH_BYTES, BATCH_TEXTS } from "@inkpace/shared/backupFiles";
+import { utf8Length } from "@inkpace/shared/plainText";
+import type { Sha256 } from "@/storage/FileStore";
 import { inBatches, totalSize } from "./batches";
 import type { Call } from "./client";
 import { failure, type SizedFile } from "./failures";
-import type { Sha256 } from "./options";
 
 /** A UTF-16 unit takes at most three bytes, so a part always fits a batch. */
 const PART_UNITS = Math.floor(BATCH_BYTES / 3);

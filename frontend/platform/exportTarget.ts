@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, File } from "expo-file-system";
 import { Platform } from "react-native";
 import type { ExportFolder, ExportTarget } from "@/services/adapters";
+import { sleep } from "@/services/sleep";
 
 const PICKED_FOLDER = "inkpace.exportFolder";
 /** The phone's own storage and its cards: all that a computer sees over USB, and where an address holds the file's name. */
@@ -48,7 +49,7 @@ async function open(folderName: string, pickAgain: boolean): Promise<ExportFolde
         // Beside the old file a new one would be numbered, and writing in place can leave the old ending.
         async write({ name, text }) {
             // These calls hold the thread, so progress is drawn between them.
-            await new Promise((resolve) => setTimeout(resolve));
+            await sleep(0);
             files.get(name)?.delete();
             folder.createFile(name, "text/plain").write(text);
         },

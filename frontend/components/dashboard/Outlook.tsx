@@ -12,8 +12,8 @@ export function Outlook({ novel, progress }: { novel: Novel; progress: Progress 
     const format = useFormat();
     const [isChoosing, setChoosing] = useState(false);
     const finish = projectedFinish(novel, today);
-    const isOnNewPlan =
-        progress.status === "Behind" && novel.project.replannedOn && !shouldSuggestWayBack(novel, today);
+    const suggestsWayBack = shouldSuggestWayBack(novel, today);
+    const isOnNewPlan = progress.status === "Behind" && novel.project.replannedOn && !suggestsWayBack;
     const lines = [
         isOnNewPlan
             ? "On your new plan, meeting each day’s goal gets you there on time"
@@ -25,7 +25,7 @@ export function Outlook({ novel, progress }: { novel: Novel; progress: Progress 
     return (
         <>
             {lines.length > 0 && <Type as="caption">{lines.join(" · ")}</Type>}
-            {shouldSuggestWayBack(novel, today) && (
+            {suggestsWayBack && (
                 <Button kind="quiet" icon="compass" label="Find a plan that fits" onPress={() => setChoosing(true)} />
             )}
             {isChoosing && <WayBackSheet novel={novel} onClose={() => setChoosing(false)} />}

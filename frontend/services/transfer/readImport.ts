@@ -6,6 +6,7 @@ import { splitManuscript } from "@inkpace/shared/splitManuscript";
 import { countWords } from "@inkpace/shared/words";
 import { inParallel } from "@/storage/inParallel";
 import type { PickedFile } from "../adapters";
+import { sleep } from "../sleep";
 
 export const MAX_IMPORTED_CHAPTERS = 2_000;
 
@@ -20,7 +21,7 @@ export interface ImportPreview {
 const counted = (chapter: ChapterText): CountedChapter => ({ ...chapter, wordCount: countWords(chapter.text) });
 
 const FRAME_MS = 20;
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, FRAME_MS));
+const letScreenDraw = () => sleep(FRAME_MS);
 
 /** Reads picked files into chapters, storing nothing. */
 export async function readImport(picked: readonly PickedFile[]): Promise<ImportPreview> {

@@ -15,7 +15,7 @@ const RETRY_MS = 5_000;
 export interface DeskState {
     /** True from a keystroke until the pause after it. */
     typing: boolean;
-    /** The net words typed since launch. A sitting or a sprint is a difference of two of these. */
+    /** The net words typed since launch. Sittings and sprints count its changes. */
     netWords: number;
     hasUnsaved: boolean;
     unsavedWords: number;
